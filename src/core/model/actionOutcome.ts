@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { temperatureUnitSchema } from './hubConnection';
+
+/** The language-independent parts of an entity's state that a status line shows. */
+export const entitySummarySchema = z.object({
+  entityDomain: z.string(),
+  state: z.string(),
+  /** Brightness, volume, fan speed or cover position. */
+  levelPct: z.number().optional(),
+  /** One target temperature, or the two ends of a range. */
+  temperatures: z.array(z.number()).max(2).optional(),
+  temperatureUnit: temperatureUnitSchema.optional(),
+});
+
+export type EntitySummary = z.infer<typeof entitySummarySchema>;
+
+export const actionMessageSchema = z.discriminatedUnion('code', [
+  z.object({ code: z.literal('state'), summary: entitySummarySchema }),
+  z.object({ code: z.literal('hub_rejected'), detail: z.string().nullable() }),
+  z.object({
+    code: z.enum([
+      'sent',
+      'hub_unreachable',
+      'check_token',
+      'no_hub',
+      'entity_unlinked',
+      'entity_missing',
+      'entity_unavailable',
+      'no_target_temperature',
+    ]),
+  }),
+]);
+
+export type ActionMessage = z.infer<typeof actionMessageSchema>;
+
+export const actionOutcomeSchema = z.object({
+  result: z.enum(['ok', 'failed', 'offline', 'demo']),
+  message: actionMessageSchema,
+});
+
+export type ActionOutcome = z.infer<typeof actionOutcomeSchema>;
+
+export function isSuccessfulOutcome({ result }: ActionOutcome): boolean {
+  return result === 'ok' || result === 'demo';
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import type { Clock } from '../clock';
+import { MAX_NAME_LENGTH } from './limits';
+
+export const idSchema = z.string().min(1).max(100);
+
+export const timestampSchema = z.iso.datetime();
+
+/** The length counts code points, so an emoji is not counted as two UTF-16 units. */
+export const nameSchema = z
+  .string()
+  .min(1)
+  .refine((name) => Array.from(name).length <= MAX_NAME_LENGTH);
+
+export const headingDegSchema = z.number().min(0).max(359);
+
+export const pitchDegSchema = z.number().min(-90).max(90);
+
+/** `<domain>.<object_id>`. The pattern excludes `all` and lists, which address many entities. */
+export const entityIdSchema = z.string().regex(/^[a-z0-9_]+\.[a-z0-9_]+$/);
+
+/** Supplies the ID and the timestamp of a new record. */
+export interface RecordContext {
+  clock: Clock;
+  createId(): string;
+}

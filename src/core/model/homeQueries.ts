@@ -1,0 +1,26 @@
+import type { ActionMapping } from './actionMapping';
+import type { Device } from './device';
+import type { Home } from './home';
+import type { Trigger } from './trigger';
+import { DEFAULT_ZONE } from './zone';
+
+/** Returns the devices of roomId with the zones of positionId; null is the default position. */
+export function listRoomDevices(home: Home, roomId: string, positionId: string | null): Device[] {
+  const devices = home.devices.filter((device) => device.roomId === roomId);
+  const position = home.positions.find(({ id }) => id === positionId);
+  if (!position) return devices;
+  return devices.map((device) => ({
+    ...device,
+    ...(position.zonesByDeviceId[device.id] ?? DEFAULT_ZONE),
+  }));
+}
+
+export function findMapping(
+  home: Home,
+  deviceId: string,
+  trigger: Trigger,
+): ActionMapping | undefined {
+  return home.mappings.find(
+    (mapping) => mapping.deviceId === deviceId && mapping.trigger === trigger,
+  );
+}

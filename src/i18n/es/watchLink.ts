@@ -1,0 +1,3 @@
+import type { watchLink as english } from '../en/watchLink';
+
+export const watchLink: typeof english = {};
