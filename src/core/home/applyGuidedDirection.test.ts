@@ -1,0 +1,37 @@
+import { createDevice, createHome, createRoom, ROOM_ID } from '../../../test/factories';
+import { applyGuidedDirection } from './applyGuidedDirection';
+import { getReference, type Reference } from './positionEdits';
+
+const lamp = createDevice({ name: 'Floor lamp', bearingDeg: null });
+const location = { roomId: ROOM_ID, positionId: null };
+
+function getReferenceAfterCapture(reference: Partial<Reference>, pitchDeg = 0): Reference {
+  const home = createHome({ rooms: [createRoom(reference)], devices: [lamp] });
+  const direction = { headingDeg: 61.7, pitchDeg };
+  return getReference(applyGuidedDirection(home, location, lamp.id, direction), location);
+}
+
+describe('applyGuidedDirection', () => {
+  it('makes the device the reference when none is set', () => {
+    expect(getReferenceAfterCapture({})).toEqual({
+      referenceHeadingDeg: 62,
+      referenceName: 'Floor lamp',
+    });
+  });
+
+  it('keeps a reference to another landmark', () => {
+    const reference = { referenceHeadingDeg: 0, referenceName: null };
+
+    expect(getReferenceAfterCapture(reference)).toEqual(reference);
+  });
+
+  it('moves the reference when its device is captured again', () => {
+    const reference = { referenceHeadingDeg: 200, referenceName: 'Floor lamp' };
+
+    expect(getReferenceAfterCapture(reference).referenceHeadingDeg).toBe(62);
+  });
+
+  it('does not use an overhead direction as the reference', () => {
+    expect(getReferenceAfterCapture({}, 75).referenceHeadingDeg).toBeNull();
+  });
+});

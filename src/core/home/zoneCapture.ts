@@ -1,0 +1,46 @@
+import { DEFAULT_ZONE, type Direction, type Zone } from '../model/zone';
+import { roundBearingDeg } from '../pointing/angles';
+
+export const MAX_PITCH_DEG = 90;
+
+/** Heading error grows as 1 / cos(pitch): above this pitch it has more than doubled. */
+const OVERHEAD_OFFER_PITCH_DEG = 65;
+
+/** Below OVERHEAD_OFFER_PITCH_DEG, so that a device captured at the threshold has a margin. */
+const OVERHEAD_MIN_PITCH_DEG = 55;
+
+const DEFAULT_BAND_HEIGHT_DEG = DEFAULT_ZONE.pitchMaxDeg - DEFAULT_ZONE.pitchMinDeg;
+
+export function isOverheadDirection({ pitchDeg }: Direction): boolean {
+  return pitchDeg > OVERHEAD_OFFER_PITCH_DEG;
+}
+
+/** A band that a previous capture clamped gets the default height back. */
+function getBandHeightDeg({ pitchMinDeg, pitchMaxDeg }: Zone): number {
+  const heightDeg = pitchMaxDeg - pitchMinDeg;
+  const isClamped = pitchMinDeg === -MAX_PITCH_DEG || pitchMaxDeg === MAX_PITCH_DEG;
+  return isClamped ? Math.max(heightDeg, DEFAULT_BAND_HEIGHT_DEG) : heightDeg;
+}
+
+/** Returns a zone of the same size as zone, centered on direction and clamped to ±90° of pitch. */
+export function centerZone(zone: Zone, { headingDeg, pitchDeg }: Direction): Zone {
+  const halfHeightDeg = Math.ceil(getBandHeightDeg(zone) / 2);
+  return {
+    bearingDeg: roundBearingDeg(headingDeg),
+    zoneWidthDeg: zone.zoneWidthDeg,
+    pitchMinDeg: Math.max(-MAX_PITCH_DEG, Math.round(pitchDeg) - halfHeightDeg),
+    pitchMaxDeg: Math.min(MAX_PITCH_DEG, Math.round(pitchDeg) + halfHeightDeg),
+    isOverhead: false,
+  };
+}
+
+/** Switches zone to or from overhead, with that kind's default pitch band. bearingDeg is kept. */
+export function setOverhead(zone: Zone, isOverhead: boolean): Zone {
+  return {
+    bearingDeg: zone.bearingDeg,
+    zoneWidthDeg: zone.zoneWidthDeg,
+    pitchMinDeg: isOverhead ? OVERHEAD_MIN_PITCH_DEG : DEFAULT_ZONE.pitchMinDeg,
+    pitchMaxDeg: isOverhead ? MAX_PITCH_DEG : DEFAULT_ZONE.pitchMaxDeg,
+    isOverhead,
+  };
+}
