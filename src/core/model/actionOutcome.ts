@@ -8,6 +8,9 @@ export const entitySummarySchema = z.object({
   state: z.string(),
   /** Brightness, volume, fan speed or cover position. */
   levelPct: z.number().optional(),
+  isMuted: z.boolean().optional(),
+  /** The unit of a numeric state, such as a sensor's `kWh`. */
+  stateUnit: z.string().optional(),
   /** One target temperature, or the two ends of a range. */
   temperatures: z.array(z.number()).max(2).optional(),
   temperatureUnit: temperatureUnitSchema.optional(),
@@ -23,10 +26,14 @@ export const actionMessageSchema = z.discriminatedUnion('code', [
       'sent',
       'hub_unreachable',
       'check_token',
+      'hub_forbidden',
+      'hub_not_responding',
+      'unexpected_response',
       'no_hub',
       'entity_unlinked',
       'entity_missing',
       'entity_unavailable',
+      'thermostat_off',
       'no_target_temperature',
     ]),
   }),
