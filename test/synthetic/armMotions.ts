@@ -1,0 +1,115 @@
+import type { GestureKind, RotationSign } from '../../src/core/model/trigger';
+import { DEGREES_PER_RADIAN } from '../../src/core/pointing/angles';
+import type { Vector } from '../../src/core/pointing/vector';
+import type { ArmAngles } from './armKinematics';
+
+/** A smooth turn, a vibration of the watch, or both. Motions that overlap in time add up. */
+export interface Motion {
+  startMs: number;
+  durationMs: number;
+  turn?: Partial<ArmAngles>;
+  /** Returns acceleration in m/s² on the watch's axes. */
+  getVibration?(elapsedMs: number): Vector;
+}
+
+export interface GestureOptions {
+  /** A snap's amplitude in m/s², before the high-pass filter. */
+  peakAcceleration?: number;
+  /** The exact time between the two snaps of a double snap. */
+  gapMs?: number;
+  /** The peak angular velocity of a movement's first stroke. */
+  peakRadPerS?: number;
+  /** The angle of a movement's first stroke. */
+  angleDeg?: number;
+  /** The return stroke's peak as a share of peakRadPerS; 0 omits the return stroke. */
+  returnSpeedRatio?: number;
+  rotationSign?: RotationSign;
+}
+
+const SNAP_DURATION_MS = 100;
+const SNAP_DECAY_MS = 20;
+const SNAP_RESONANCE_HZ = 35;
+
+/** Returns the completed share of motion's turn at timeMs. Its velocity is a raised cosine. */
+export function getTurnProgress({ startMs, durationMs }: Motion, timeMs: number): number {
+  const phase = Math.min(1, Math.max(0, (timeMs - startMs) / durationMs));
+  return phase - Math.sin(2 * Math.PI * phase) / (2 * Math.PI);
+}
+
+function createSnapMotion(startMs: number, peakAcceleration: number): Motion {
+  return {
+    startMs,
+    durationMs: SNAP_DURATION_MS,
+    getVibration(elapsedMs) {
+      const amplitude = peakAcceleration * Math.exp(-elapsedMs / SNAP_DECAY_MS);
+      const phaseRad = (2 * Math.PI * SNAP_RESONANCE_HZ * elapsedMs) / 1000;
+      return {
+        x: 0.6 * amplitude * Math.cos(phaseRad),
+        y: 0.8 * amplitude * Math.sin(phaseRad),
+        z: 0.8 * amplitude * Math.cos(phaseRad),
+      };
+    },
+  };
+}
+
+function createStrokeMotions(
+  angleName: keyof ArmAngles,
+  angleDeg: number,
+  peakRadPerS: number,
+  returnSpeedRatio: number,
+): Motion[] {
+  // The peak of a raised cosine is twice its mean.
+  const durationMs = (2000 * Math.abs(angleDeg)) / DEGREES_PER_RADIAN / peakRadPerS;
+  const firstStroke = { startMs: 0, durationMs, turn: { [angleName]: angleDeg } };
+  if (returnSpeedRatio === 0) return [firstStroke];
+  const returnStroke = {
+    startMs: durationMs,
+    durationMs: durationMs / returnSpeedRatio,
+    turn: { [angleName]: -angleDeg },
+  };
+  return [firstStroke, returnStroke];
+}
+
+/** Returns the motions of one gesture, with startMs relative to its onset. */
+export function createGestureMotions(kind: GestureKind, options: GestureOptions): Motion[] {
+  const { peakAcceleration = 50, gapMs = 300, returnSpeedRatio = 0.8, rotationSign = 1 } = options;
+  switch (kind) {
+    case 'snap':
+      return [createSnapMotion(0, peakAcceleration)];
+    case 'double_snap':
+      return [createSnapMotion(0, peakAcceleration), createSnapMotion(gapMs, peakAcceleration)];
+    case 'flick_up':
+    case 'flick_down': {
+      const { angleDeg = 40, peakRadPerS = 6 } = options;
+      const signedAngleDeg = kind === 'flick_up' ? angleDeg : -angleDeg;
+      return createStrokeMotions('pitchDeg', signedAngleDeg, peakRadPerS, returnSpeedRatio);
+    }
+    case 'rotate': {
+      const { angleDeg = 100, peakRadPerS = 20 } = options;
+      return createStrokeMotions('rollDeg', rotationSign * angleDeg, peakRadPerS, returnSpeedRatio);
+    }
+  }
+}
+
+/** Returns a light knock: the hand rises, falls and stops with a dull impact. */
+export function createNonSnapMotions(peakAcceleration: number): Motion[] {
+  return [
+    { startMs: 0, durationMs: 300, turn: { pitchDeg: 10 } },
+    { startMs: 300, durationMs: 200, turn: { pitchDeg: -10 } },
+    {
+      startMs: 470,
+      durationMs: 200,
+      getVibration: (elapsedMs) => ({
+        x: 0,
+        y: 0,
+        z: peakAcceleration * Math.exp(-elapsedMs / 50) * Math.cos(elapsedMs / 10),
+      }),
+    },
+  ];
+}
+
+/** Returns a turn at aiming speed, whose change of pitch is too slow to be a flick. */
+export function createAimMotion(headingDeg: number, pitchDeg: number): Motion {
+  const durationMs = Math.max(200, 3 * Math.abs(headingDeg), 120 * Math.sqrt(Math.abs(pitchDeg)));
+  return { startMs: 0, durationMs, turn: { headingDeg, pitchDeg } };
+}
