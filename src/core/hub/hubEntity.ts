@@ -11,4 +11,6 @@ export interface HubArea {
   areaId: string;
   name: string;
   entityIds: string[];
+  /** The entityIds that the hub hides, or marks as configuration or diagnostics. */
+  secondaryEntityIds?: string[];
 }

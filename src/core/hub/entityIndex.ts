@@ -1,0 +1,67 @@
+import { getDeviceDomain, getEntityDomain, type DeviceDomain } from '../model/device';
+import type { HubArea, HubEntity } from './hubEntity';
+import { normalizeSearchText } from './normalizeSearchText';
+
+/** Domains that report a value or serve the hub itself, with nothing for a gesture to control. */
+const READ_ONLY_DOMAINS = new Set([
+  'ai_task',
+  'air_quality',
+  'binary_sensor',
+  'calendar',
+  'conversation',
+  'device_tracker',
+  'event',
+  'geo_location',
+  'image',
+  'image_processing',
+  'person',
+  'sensor',
+  'stt',
+  'sun',
+  'tag',
+  'todo',
+  'tts',
+  'update',
+  'wake_word',
+  'weather',
+  'zone',
+]);
+
+export interface IndexedEntity {
+  entity: HubEntity;
+  deviceDomain: DeviceDomain;
+  area: HubArea | null;
+  /** True for a read-only entity and for one that the hub hides or marks as a setting. */
+  isSecondary: boolean;
+  /** The normalized name, entity ID and area name. */
+  searchText: string;
+}
+
+/** Returns entities sorted by name, with the text that each search would otherwise normalize. */
+export function createEntityIndex(entities: HubEntity[], areas: HubArea[]): IndexedEntity[] {
+  const areasByEntityId = new Map(
+    areas.flatMap((area) => area.entityIds.map((entityId) => [entityId, area] as const)),
+  );
+  const secondaryIds = new Set(areas.flatMap((area) => area.secondaryEntityIds ?? []));
+
+  const index = entities.map((entity) => {
+    const { entityId, name } = entity;
+    const area = areasByEntityId.get(entityId) ?? null;
+    return {
+      entity,
+      deviceDomain: getDeviceDomain(entityId),
+      area,
+      isSecondary: READ_ONLY_DOMAINS.has(getEntityDomain(entityId)) || secondaryIds.has(entityId),
+      searchText: normalizeSearchText(`${name}\n${entityId}\n${area?.name ?? ''}`),
+    };
+  });
+  // On Hermes, localeCompare calls into Java for each comparison.
+  return index.sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+}
+
+/** Returns the items that contain every word of query, ignoring case, accents and word order. */
+export function searchEntityIndex(index: IndexedEntity[], query: string): IndexedEntity[] {
+  const words = normalizeSearchText(query).match(/\S+/g);
+  if (!words) return index;
+  return index.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+}
