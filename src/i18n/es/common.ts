@@ -1,3 +1,50 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clearSearch: 'Borrar la búsqueda',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  delete: 'Eliminar',
+  demo: 'Demo',
+  done: 'Listo',
+  moreOptions: 'Más opciones',
+  name: 'Nombre',
+  notSet: 'Sin definir',
+  save: 'Guardar',
+  stepProgress: '{{stepNumber}} de {{stepCount}}',
+  test: 'Probar',
+  tryAgain: 'Reintentar',
+  untrained: 'Sin entrenar',
+  numberEntry: {
+    open: '{{label}}: {{value}}. Escribir un valor',
+    title: 'Escribe un valor',
+    range: 'De {{min}} a {{max}}',
+    invalid: 'Escribe un número entre {{min}} y {{max}}.',
+    apply: 'Aplicar',
+  },
+  saveErrors: {
+    too_many_rooms: 'Tino no admite más habitaciones. Elimina alguna primero.',
+    too_many_devices: 'Tino no admite tantos dispositivos. Elimina algunos primero.',
+    storage_failed: 'No se pudo guardar. Libera espacio en el teléfono e inténtalo de nuevo.',
+  },
+  time: {
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    justNow: 'ahora mismo',
+    minutesAgo: 'hace {{count}} min',
+    hoursAgo_one: 'hace {{count}} hora',
+    hoursAgo_other: 'hace {{count}} horas',
+    daysAgo_one: 'hace {{count}} día',
+    daysAgo_other: 'hace {{count}} días',
+  },
+  triggers: {
+    tap: 'Toque',
+    snap: 'Chasquido',
+    double_snap: 'Doble chasquido',
+    flick_up: 'Sacudida arriba',
+    flick_down: 'Sacudida abajo',
+    rotate: 'Giro',
+  },
+};

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../theme/tokens';
+import { IconTile, type IconTileProps } from './IconTile';
+import { Text } from './Text';
+
+export interface RowContentProps {
+  icon?: IconTileProps['icon'];
+  title: string;
+  /** Colors the title and the icon: `error` marks a destructive row. */
+  tone?: Tone;
+  caption?: string;
+  captionTone?: Tone;
+  captionFont?: 'regular' | 'mono';
+}
+
+/** The icon tile, title and caption of a row. The parent is a `flex-row` with a gap. */
+export function RowContent({
+  icon,
+  title,
+  tone,
+  caption,
+  captionTone = 'muted',
+  captionFont,
+}: RowContentProps): ReactElement {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View className="flex-1">
+        <Text font="medium" tone={tone}>
+          {title}
+        </Text>
+        {caption ? (
+          <Text variant="caption" font={captionFont} tone={captionTone}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useMemo, useRef } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+
+import { constrainToRange, type SliderRange } from './sliderRange';
+import { useHaptics } from './useHaptics';
+import { useStableCallback } from './useStableCallback';
+
+const STEPS_PER_HAPTIC = 5;
+
+interface SliderGestureOptions {
+  value: number;
+  range: SliderRange;
+  trackWidth: number;
+  onChange: (value: number) => void;
+}
+
+/** Returns a relative drag: the value moves from where it was, and never jumps to the finger. */
+export function useSliderGesture({
+  value,
+  range,
+  trackWidth,
+  onChange,
+}: SliderGestureOptions): PanGesture {
+  const playHaptic = useHaptics();
+  const startValueRef = useRef(value);
+
+  const handleStart = useStableCallback(() => {
+    startValueRef.current = value;
+  });
+
+  const handleUpdate = useStableCallback(({ translationX }: { translationX: number }) => {
+    if (trackWidth === 0) return;
+    const valueOffset = (translationX / trackWidth) * (range.max - range.min);
+    const nextValue = constrainToRange(startValueRef.current + valueOffset, range);
+    if (nextValue === value) return;
+
+    const hapticInterval = range.step * STEPS_PER_HAPTIC;
+    if (Math.floor(nextValue / hapticInterval) !== Math.floor(value / hapticInterval)) {
+      playHaptic('drag_step');
+    }
+    onChange(nextValue);
+  });
+
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-4, 4])
+        .failOffsetY([-12, 12])
+        .onStart(handleStart)
+        .onUpdate(handleUpdate),
+    [handleStart, handleUpdate],
+  );
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { Formatters } from './createFormatters';
+
+export const FormattersContext = createContext<Formatters | null>(null);
+
+export function useFormatters(): Formatters {
+  const formatters = useContext(FormattersContext);
+  if (formatters === null) throw new Error('useFormatters requires a LanguageProvider ancestor');
+  return formatters;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { navigateBack } from '../../components/navigateBack';
+
+interface UnsavedChangesGuard {
+  /** The "Discard changes?" dialog. The screen must render it. */
+  discardDialog: ReactElement;
+  /** Leaves without the dialog, after a save or a deletion. navigate defaults to navigateBack. */
+  leaveScreen: (navigate?: () => void) => void;
+}
+
+/** Asks before any navigation, Android back included, removes a screen with unsaved changes. */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isLeavingRef = useRef(false);
+
+  // The router does not block an action a second time, so dispatching it again completes it.
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isLeavingRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  function leaveScreen(navigate = navigateBack): void {
+    isLeavingRef.current = true;
+    navigate();
+  }
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction !== null) navigation.dispatch(blockedAction);
+  }
+
+  const discardDialog = (
+    <ConfirmDialog
+      isOpen={blockedAction !== null}
+      title={t('shell.unsavedChanges.title')}
+      message={t('shell.unsavedChanges.message')}
+      confirmLabel={t('shell.unsavedChanges.discard')}
+      cancelLabel={t('shell.unsavedChanges.keepEditing')}
+      isDestructive
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+  return { discardDialog, leaveScreen };
+}
