@@ -1,5 +1,6 @@
 import { getStringAttribute } from '../hub/entityAttributes';
 import type { HubEntity } from '../hub/hubEntity';
+import { normalizeSearchText } from '../hub/normalizeSearchText';
 import type { ActionMapping } from '../model/actionMapping';
 import { getEntityDomain, type Device } from '../model/device';
 
@@ -61,11 +62,7 @@ export function isHoldSuggested(entity: HubEntity): boolean {
   if (isSecurityDevice({ entityId, deviceClass })) return false;
   if (!OPENER_DOMAINS.includes(getEntityDomain(entityId))) return false;
 
-  const words = `${name} ${entityId}`
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/[^a-z]+/g, ' ');
+  const words = normalizeSearchText(`${name} ${entityId}`).replace(/[^a-z]+/g, ' ');
   // "Garage" is also a location: "Garage lights" is not an opener.
   return (
     OPENER_PATTERN.test(words) || (GARAGE_PATTERN.test(words) && !APPLIANCE_PATTERN.test(words))

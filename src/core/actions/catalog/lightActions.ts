@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp';
 import { getNumberAttribute, getStringListAttribute, isDimmable } from '../../hub/entityAttributes';
 import type { HubEntity } from '../../hub/hubEntity';
 import {
@@ -34,7 +35,7 @@ function defineColorTemperatureParameter(entity: HubEntity): NumberParameter {
     min,
     max,
     increment: KELVIN_INCREMENT,
-    defaultValue: Math.min(Math.max(WARM_WHITE_KELVIN, min), max),
+    defaultValue: clamp(WARM_WHITE_KELVIN, min, max),
     displayFactor: 1,
   };
 }

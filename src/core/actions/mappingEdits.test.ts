@@ -1,0 +1,33 @@
+import { createHome, createId, createMapping } from '../../../test/factories';
+import { createManualClock } from '../../../test/manualClock';
+import { deleteMapping, setMapping } from './mappingEdits';
+
+const context = { clock: createManualClock(), createId };
+const snapMapping = createMapping({ deviceId: 'lamp', trigger: 'snap' });
+const otherMappings = [
+  createMapping({ deviceId: 'lamp', trigger: 'tap' }),
+  createMapping({ deviceId: 'fan', trigger: 'snap' }),
+];
+const home = createHome({ mappings: [snapMapping, ...otherMappings] });
+
+describe('setMapping', () => {
+  it('adds a mapping for a trigger that has none', () => {
+    const { mappings } = setMapping(home, { ...snapMapping, trigger: 'rotate' }, context);
+
+    expect(new Set(mappings.map(({ id }) => id)).size).toBe(4);
+  });
+
+  it('replaces the mapping of the same device and trigger', () => {
+    const changedMapping = { ...snapMapping, service: 'light.turn_off' };
+
+    const { mappings } = setMapping(home, changedMapping, context);
+
+    expect(mappings).toEqual([...otherMappings, changedMapping]);
+  });
+});
+
+describe('deleteMapping', () => {
+  it('keeps the mappings of other triggers and devices', () => {
+    expect(deleteMapping(home, 'lamp', 'snap').mappings).toEqual(otherMappings);
+  });
+});
