@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { REJECTION_REASONS } from '../gestures/pipelineTypes';
 import { idSchema } from '../model/fields';
 import { GESTURE_KINDS } from '../model/trigger';
 import { directionSchema } from '../model/zone';
@@ -26,9 +27,22 @@ const captureRequestSchema = z.discriminatedUnion('mode', [
 ]);
 
 export type CaptureRequest = z.infer<typeof captureRequestSchema>;
+export type DirectionRequest = Extract<CaptureRequest, { mode: 'direction' }>;
+
+const practiceAttemptSchema = z.object({
+  kind: z.enum(GESTURE_KINDS),
+  /** Null for a recognized gesture. */
+  rejectionReason: z.enum(REJECTION_REASONS).nullable(),
+  /** The device that was engaged, and the direction of the arm, at the onset. */
+  deviceId: idSchema.nullable(),
+  direction: directionSchema.nullable(),
+});
+
+export type PracticeAttempt = z.infer<typeof practiceAttemptSchema>;
 
 const captureEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('direction'), direction: directionSchema }),
+  z.object({ type: z.literal('attempt'), attempt: practiceAttemptSchema }),
 ]);
 
 export type CaptureEvent = z.infer<typeof captureEventSchema>;

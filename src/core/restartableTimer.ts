@@ -1,0 +1,18 @@
+import type { CancelTimer, Clock } from './clock';
+
+export interface RestartableTimer {
+  /** Replaces the pending callback, if any. */
+  start(callback: () => void, delayMs: number): void;
+  cancel(): void;
+}
+
+export function createRestartableTimer(clock: Clock): RestartableTimer {
+  let cancelTimer: CancelTimer | null = null;
+  return {
+    start(callback, delayMs) {
+      cancelTimer?.();
+      cancelTimer = clock.startTimer(callback, delayMs);
+    },
+    cancel: () => cancelTimer?.(),
+  };
+}

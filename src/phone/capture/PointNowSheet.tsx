@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '../../components/Sheet';
+import { useHaptics } from '../../components/useHaptics';
+import type { Direction } from '../../core/model/zone';
+import { CaptureStatus } from './CaptureStatus';
+import { DirectionReadout } from './DirectionReadout';
+import {
+  useDirectionCapture,
+  type DirectionCaptureCallbacks,
+  type DirectionCaptureRequest,
+} from './useDirectionCapture';
+
+interface PointNowSheetProps extends DirectionCaptureCallbacks {
+  /** The sheet is open, and the watch measures, while request is not null. */
+  request: DirectionCaptureRequest | null;
+  /** Called when the user dismisses the sheet, and after onCaptured. */
+  onClose: () => void;
+}
+
+export function PointNowSheet(props: PointNowSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen={props.request !== null}
+      title={t('capture.pointNow.title')}
+      subtitle={t('capture.pointNow.subtitle', { label: props.request?.label })}
+      onClose={props.onClose}
+    >
+      <PointNowContent {...props} />
+    </Sheet>
+  );
+}
+
+function PointNowContent({
+  request,
+  onDirection,
+  onCaptured,
+  onClose,
+}: PointNowSheetProps): ReactElement {
+  const playHaptic = useHaptics();
+  const [liveDirection, setLiveDirection] = useState<Direction | null>(null);
+  const { status, restart } = useDirectionCapture(request, {
+    onDirection(direction) {
+      setLiveDirection(direction);
+      onDirection?.(direction);
+    },
+    onCaptured(direction) {
+      playHaptic('success');
+      onCaptured(direction);
+      onClose();
+    },
+  });
+  const isMeasuring = status === 'countdown' || status === 'recording';
+
+  return (
+    <>
+      <DirectionReadout direction={isMeasuring ? liveDirection : null} />
+      <CaptureStatus status={status} onRetry={restart} />
+    </>
+  );
+}
