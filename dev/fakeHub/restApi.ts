@@ -35,7 +35,7 @@ async function answerConfigRequest(hub: HubClient): Promise<HttpReply> {
   const result = await hub.getTemperatureUnit();
   if (!result.ok) return createErrorReply(500);
   return createJsonReply({
-    components: ['api', 'demo', 'websocket_api'],
+    components: ['api', 'websocket_api'],
     unit_system: { temperature: result.temperatureUnit },
   });
 }
