@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import { actionCommandSchema } from '../actions/actionCommand';
+import { actionLogEntrySchema } from '../model/actionLog';
+import { actionOutcomeSchema } from '../model/actionOutcome';
+import { entityIdSchema, idSchema } from '../model/fields';
+import { MAX_LOG_ENTRY_COUNT } from '../model/limits';
+import { captureMessageSchemas } from './captureMessages';
+import { snapshotVersionSchema, versionedSnapshotSchema } from './snapshot';
+import { watchReportSchema } from './watchReport';
+
+export const demoEntitySchema = z.object({
+  entityId: entityIdSchema,
+  name: z.string(),
+  state: z.string(),
+  attributes: z.record(z.string(), z.unknown()),
+});
+
+/** A token together with the only connection and origin that it may be used for. */
+export const hubTokenSchema = z.object({
+  connectionId: idSchema,
+  baseUrl: z.string().min(1),
+  token: z.string().min(1),
+});
+
+export type HubToken = z.infer<typeof hubTokenSchema>;
+
+const watchStateSchema = z.object({
+  version: snapshotVersionSchema,
+  /** The connection of the token that the watch holds, if it holds one. */
+  tokenConnectionId: idSchema.nullable(),
+  /** The connection on which the watch last received a 401. */
+  rejectedConnectionId: idSchema.nullable(),
+  report: watchReportSchema,
+});
+
+export type WatchState = z.infer<typeof watchStateSchema>;
+
+const routeExecutionSchema = z.object({
+  outcome: actionOutcomeSchema,
+  /** False only when it is certain that the route sent no POST and never will. */
+  isPostSent: z.boolean(),
+});
+
+export type RouteExecution = z.infer<typeof routeExecutionSchema>;
+
+const phoneMessageSchemas = [
+  versionedSnapshotSchema.extend({ type: z.literal('snapshot') }),
+  hubTokenSchema.extend({ type: z.literal('hub_token') }),
+  z.object({ type: z.literal('demo_entities'), entities: z.array(demoEntitySchema) }),
+  z.object({ type: z.literal('clock_reply'), requestId: idSchema, phoneTimeMs: z.number() }),
+  z.object({
+    type: z.literal('relay_reply'),
+    requestId: idSchema,
+    phoneTimeMs: z.number(),
+    /** Null when the phone refused deadlineMs, in which case it made no request. */
+    execution: routeExecutionSchema.nullable(),
+  }),
+  z.object({ type: z.literal('log_ack'), entryIds: z.array(idSchema) }),
+] as const;
+
+const watchMessageSchemas = [
+  watchStateSchema.extend({ type: z.literal('sync_request') }),
+  watchStateSchema.extend({ type: z.literal('sync_ack') }),
+  z.object({ type: z.literal('clock_request'), requestId: idSchema }),
+  z.object({
+    type: z.literal('relay_request'),
+    requestId: idSchema,
+    /** On the phone's clock. */
+    deadlineMs: z.number(),
+    /** The hub that the watch means; null is the demo hub. */
+    baseUrl: z.string().nullable(),
+    command: actionCommandSchema,
+  }),
+  z.object({
+    type: z.literal('log_entries'),
+    resetId: idSchema.nullable(),
+    watchTimeMs: z.number(),
+    entries: z.array(actionLogEntrySchema).max(MAX_LOG_ENTRY_COUNT),
+  }),
+] as const;
+
+export const linkMessageSchema = z.discriminatedUnion('type', [
+  ...phoneMessageSchemas,
+  ...watchMessageSchemas,
+  ...captureMessageSchemas,
+]);
+
+export type LinkMessage = z.infer<typeof linkMessageSchema>;
+export type LinkMessageType = LinkMessage['type'];
+export type LinkMessageOf<Type extends LinkMessageType> = Extract<LinkMessage, { type: Type }>;

@@ -1,0 +1,30 @@
+import { EMPTY_HOME } from '../../core/model/home';
+import { DEFAULT_SETTINGS } from '../../core/model/settings';
+import type { DocumentStorage } from '../../services/storage/documentStorage';
+import { EMPTY_ACTIVITY } from './activityStore';
+import type { LinkContext } from './linkContext';
+import type { SaveResult } from './saveResult';
+import { SYNC_DOCUMENT_KEY } from './syncRecord';
+
+/** Wipes the phone's storage and keystore at once, and the watch's at the next contact. */
+export async function deleteAllData(
+  context: LinkContext,
+  documents: DocumentStorage,
+): Promise<SaveResult> {
+  const tokenResult = await context.hubStore.getState().disconnectHub();
+  const storageResult = documents.removeAllDocuments([SYNC_DOCUMENT_KEY]);
+  if (!storageResult.ok) return storageResult;
+
+  context.syncRecordStore.setState(({ isResetPending, watchReport }) => ({
+    resetId: context.services.createId(),
+    isResetPending: isResetPending || watchReport !== null,
+    watchReport: null,
+  }));
+  context.settingsStore.setState({ settings: DEFAULT_SETTINGS });
+  context.settingsStore.getState().refreshLanguage();
+  context.homeStore.setState({ home: EMPTY_HOME });
+  context.demoStore.setState({ entities: [] });
+  context.activityStore.setState(EMPTY_ACTIVITY);
+  context.storageStore.setState({ problems: [] });
+  return tokenResult;
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { INITIAL_SNAPSHOT_VERSION, snapshotVersionSchema } from '../../core/link/snapshot';
+import { watchReportSchema } from '../../core/link/watchReport';
+import { idSchema } from '../../core/model/fields';
+import { createPersistedStore } from '../../services/storage/createPersistedStore';
+import type { DocumentStorage } from '../../services/storage/documentStorage';
+
+/** This document outlives "Delete all data", because it carries the deletion to the watch. */
+export const SYNC_DOCUMENT_KEY = 'sync';
+
+const syncRecordSchema = z.object({
+  version: snapshotVersionSchema,
+  acknowledgedRevision: z.int().nullable(),
+  resetId: idSchema.nullable(),
+  /** A watch that holds data has not acknowledged resetId. */
+  isResetPending: z.boolean(),
+  isTokenOnWatch: z.boolean(),
+  watchReport: watchReportSchema.nullable(),
+});
+
+export type SyncRecord = z.infer<typeof syncRecordSchema>;
+
+const INITIAL_SYNC_RECORD: SyncRecord = {
+  version: INITIAL_SNAPSHOT_VERSION,
+  acknowledgedRevision: null,
+  resetId: null,
+  isResetPending: false,
+  isTokenOnWatch: false,
+  watchReport: null,
+};
+
+/** A failed write needs no report: the watch's next message restores the revision order. */
+export function createSyncRecordStore(documents: DocumentStorage): StoreApi<SyncRecord> {
+  return createPersistedStore(
+    documents.openDocument(SYNC_DOCUMENT_KEY, syncRecordSchema, INITIAL_SYNC_RECORD),
+  );
+}
