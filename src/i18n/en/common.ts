@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Tino',
   back: 'Back',
   cancel: 'Cancel',
   clearSearch: 'Clear search',

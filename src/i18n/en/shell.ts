@@ -29,5 +29,32 @@ export const shell = {
   crash: {
     title: 'Something went wrong',
     message: 'Tino couldn’t show this screen. Everything you saved is still there.',
+    details: 'Details',
+  },
+  storage: {
+    corrupt: {
+      title: 'Some saved data can’t be read',
+      message:
+        'Tino has left it untouched. You can carry on without it, then restore a backup if you have one.',
+    },
+    newer: {
+      title: 'Update Tino to continue',
+      message:
+        'Your data was saved by a newer version. It’s untouched, and will open after the update.',
+    },
+    archive: {
+      label: 'Continue without it',
+      title: 'Continue without this data?',
+      message:
+        'Tino keeps a copy of what it can’t read and starts that part afresh, on your watch too. Everything else stays as it is.',
+    },
+  },
+  writeFailure: {
+    title: 'That didn’t finish',
+    message: 'Tino couldn’t write to your phone’s storage. Free up some space and try again.',
+  },
+  pendingWipe: {
+    title: 'Your watch isn’t cleared yet',
+    message: 'It will be cleared the next time it connects to this phone.',
   },
 };

@@ -1,1 +1,6 @@
-export const welcome = {};
+export const welcome = {
+  tagline: 'Point at a lamp. Snap your fingers.\nYour watch does the rest.',
+  connect: 'Connect hub',
+  tryDemo: 'Try demo',
+  privacy: 'Talks only to your own Home Assistant.',
+};

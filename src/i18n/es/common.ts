@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
+  appName: 'Tino',
   back: 'Atrás',
   cancel: 'Cancelar',
   clearSearch: 'Borrar la búsqueda',

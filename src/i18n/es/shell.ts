@@ -31,5 +31,33 @@ export const shell: typeof english = {
   crash: {
     title: 'Algo salió mal',
     message: 'Tino no pudo mostrar esta pantalla. Todo lo que guardaste sigue ahí.',
+    details: 'Detalles',
+  },
+  storage: {
+    corrupt: {
+      title: 'Hay datos que no se pueden leer',
+      message:
+        'Tino no los ha modificado. Puedes seguir sin ellos y restaurar una copia de seguridad, si tienes una.',
+    },
+    newer: {
+      title: 'Actualiza Tino para continuar',
+      message:
+        'Tus datos se guardaron con una versión más reciente. Están intactos y se abrirán al actualizar.',
+    },
+    archive: {
+      label: 'Continuar sin ellos',
+      title: '¿Continuar sin estos datos?',
+      message:
+        'Tino guarda una copia de lo que no puede leer y empieza esa parte de cero, también en el reloj. Lo demás queda como está.',
+    },
+  },
+  writeFailure: {
+    title: 'No se pudo completar',
+    message:
+      'Tino no pudo escribir en el almacenamiento del teléfono. Libera espacio e inténtalo de nuevo.',
+  },
+  pendingWipe: {
+    title: 'Falta borrar el reloj',
+    message: 'Se hará la próxima vez que se conecte a este teléfono.',
   },
 };

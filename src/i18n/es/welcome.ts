@@ -1,3 +1,8 @@
 import type { welcome as english } from '../en/welcome';
 
-export const welcome: typeof english = {};
+export const welcome: typeof english = {
+  tagline: 'Apunta a una luz. Chasquea los dedos.\nTu reloj hace el resto.',
+  connect: 'Conectar hub',
+  tryDemo: 'Probar la demo',
+  privacy: 'Solo se comunica con tu Home Assistant.',
+};

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { resetToRooms } from './resetToRooms';
 
 interface NotFoundScreenProps {
   /** What is missing: an unknown route, or the deleted record that a route names. */
@@ -21,7 +21,7 @@ export function NotFoundScreen({ subject }: NotFoundScreenProps): ReactElement {
           tone="warning"
           title={t(`shell.notFound.${subject}.title`)}
           message={t(`shell.notFound.${subject}.message`)}
-          action={{ label: t('shell.notFound.goToRooms'), onPress: () => router.dismissTo('/') }}
+          action={{ label: t('shell.notFound.goToRooms'), onPress: resetToRooms }}
         />
       </ScreenScrollView>
     </ScreenFrame>

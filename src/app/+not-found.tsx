@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { NotFoundScreen } from '../phone/shell/NotFoundScreen';
+
+export default function NotFoundRoute(): ReactElement {
+  return <NotFoundScreen subject="route" />;
+}

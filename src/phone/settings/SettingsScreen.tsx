@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LargeTitleScreen } from '../../components/LargeTitleScreen';
+import { NavigationRow } from '../../components/NavigationRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useHubStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
+import { PendingWipeNotice } from '../shell/PendingWipeNotice';
+import { ConnectionSection } from './ConnectionSection';
+import { DemoSection } from './DemoSection';
+import { DisplaySection } from './DisplaySection';
+import { GestureSection } from './GestureSection';
+import { WipeRow } from './WipeRow';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { services } = usePhoneRuntime();
+  const hasHub = useHubStore(({ connection }) => connection !== null);
+
+  return (
+    <LargeTitleScreen title={t('shell.tabs.settings')}>
+      <ConnectionSection />
+      <GestureSection />
+      <DisplaySection />
+      <DemoSection />
+
+      <SectionHeader title={t('settings.sections.data')} />
+      <NavigationRow
+        icon="archive-outline"
+        title={t('settings.backup.title')}
+        caption={t('settings.backup.caption')}
+        onPress={() => router.push('/backup')}
+      />
+      {hasHub && <WipeRow operation="disconnectHub" icon="unlink-outline" />}
+      <PendingWipeNotice />
+      <WipeRow operation="deleteAllData" icon="trash-outline" />
+
+      <SectionHeader title={t('common.appName')} />
+      <NavigationRow
+        icon="information-circle-outline"
+        title={t('settings.about.title')}
+        caption={t('settings.about.version', { version: services.appVersion })}
+        onPress={() => router.push('/about')}
+      />
+    </LargeTitleScreen>
+  );
+}

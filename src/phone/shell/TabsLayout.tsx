@@ -1,0 +1,36 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TabOverlayHeightContext } from '../../components/ScreenFrame';
+import { FloatingBarSlot } from './FloatingBarSlot';
+import { TabBar } from './TabBar';
+import { useIsSetUp } from './useIsSetUp';
+
+/** Applies until the first layout, which includes the safe area and the font scale. */
+const ESTIMATED_OVERLAY_HEIGHT = 137;
+
+export function TabsLayout(): ReactElement {
+  const isSetUp = useIsSetUp();
+  const [overlayHeight, setOverlayHeight] = useState(ESTIMATED_OVERLAY_HEIGHT);
+  if (!isSetUp) return <Redirect href="/welcome" />;
+
+  return (
+    <TabOverlayHeightContext value={overlayHeight}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => (
+          <View
+            pointerEvents="box-none"
+            className="absolute inset-x-0 bottom-0"
+            onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+          >
+            <FloatingBarSlot>{null}</FloatingBarSlot>
+            <TabBar {...tabBarProps} />
+          </View>
+        )}
+      />
+    </TabOverlayHeightContext>
+  );
+}
