@@ -1,0 +1,12 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+
+import { createAppConfig } from '../plugins/createAppConfig';
+import { withWearOs } from '../plugins/withWearOs';
+
+export default withWearOs(
+  createAppConfig('watch', {
+    // API level 30 is Wear OS 3.
+    plugins: [['expo-build-properties', { android: { minSdkVersion: 30 } }]],
+  }),
+);
