@@ -61,7 +61,8 @@ interface SampleStream {
 }
 
 const PAUSE_AFTER_AIM_MS = 500;
-const PAUSE_AFTER_GESTURE_MS = 200;
+/** Separates a gesture from one that is still in progress when it is queued. */
+const PAUSE_BETWEEN_GESTURES_MS = 700;
 const ACCELERATION_NOISE = 0.08;
 const ANGULAR_VELOCITY_NOISE_RAD_PER_S = 0.02;
 
@@ -98,8 +99,8 @@ export function createSyntheticArm({
   let baseAngles: ArmAngles = { ...initialDirection, rollDeg };
   let motions: Motion[] = [];
   let currentTimeMs = 0;
-  let nextAimStartMs = 0;
-  let nextGestureStartMs = 0;
+  let gestureEndMs = 0;
+  let steadyTimeMs = 0;
 
   function getAngles(timeMs: number): ArmAngles {
     return motions.reduce((angles, motion) => applyMotion(angles, motion, timeMs), baseAngles);
@@ -144,9 +145,12 @@ export function createSyntheticArm({
     return Math.max(...queued.map(getEndMs));
   }
 
+  function getIdleTimeMs(): number {
+    return gestureEndMs > currentTimeMs ? gestureEndMs + PAUSE_BETWEEN_GESTURES_MS : currentTimeMs;
+  }
+
   function queueGesture(gestureMotions: Motion[]): void {
-    nextGestureStartMs = queueMotions(gestureMotions, nextGestureStartMs) + PAUSE_AFTER_GESTURE_MS;
-    nextAimStartMs = nextGestureStartMs;
+    gestureEndMs = queueMotions(gestureMotions, Math.max(steadyTimeMs, getIdleTimeMs()));
   }
 
   function removeEndedMotions(): void {
@@ -168,14 +172,14 @@ export function createSyntheticArm({
         getSignedAngleDeg(finalAngles.headingDeg, headingDeg),
         pitchDeg - finalAngles.pitchDeg,
       );
-      const steadyTimeMs = queueMotions([motion], nextAimStartMs) + PAUSE_AFTER_AIM_MS;
-      nextGestureStartMs = Math.max(nextGestureStartMs, steadyTimeMs);
+      const endMs = queueMotions([motion], gestureEndMs);
+      steadyTimeMs = Math.max(steadyTimeMs, endMs + PAUSE_AFTER_AIM_MS);
     },
     setDirection(direction) {
       baseAngles = { ...direction, rollDeg };
       motions = [];
-      nextAimStartMs = currentTimeMs;
-      nextGestureStartMs = currentTimeMs;
+      gestureEndMs = currentTimeMs;
+      steadyTimeMs = currentTimeMs;
     },
     performGesture: (kind, options = {}) => queueGesture(createGestureMotions(kind, options)),
     performNonSnap: ({ peakAcceleration = 10 } = {}) =>

@@ -43,6 +43,8 @@ export const REJECTION_REASONS = [
   'arm_moving',
   /** A spike did not match the snap template, or a movement turned about another axis. */
   'wrong_shape',
+  /** A snap was made with the wrist rolled far from where it was in training. */
+  'wrist_turned',
   /** A rotation had no return stroke. */
   'no_return',
   /** A second snap came before or after the double-snap window. */

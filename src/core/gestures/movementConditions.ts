@@ -1,0 +1,49 @@
+import type { GestureParameters } from './gestureParameters';
+import type { MovementCandidate, MovementFeatures } from './movementCandidate';
+import type { RejectionReason } from './pipelineTypes';
+import { isPoseSteady } from './poseMotion';
+import { getCosineSimilarity } from './similarity';
+
+const MAX_HANGING_PITCH_DEG = -70;
+
+/** Returns the conditions on the strokes themselves that movement fails. */
+export function listStrokeFailures(
+  { peakRadPerS, durationMs, axisShares }: MovementFeatures,
+  parameters: GestureParameters,
+): RejectionReason[] {
+  const reasons: RejectionReason[] = [];
+  if (
+    peakRadPerS < parameters.angularVelocityThresholdRadPerS ||
+    durationMs > (parameters.windowMaxMs ?? Infinity)
+  ) {
+    reasons.push('too_slow');
+  }
+  if (
+    getCosineSimilarity(axisShares, parameters.templateVector) < parameters.minCorrelation ||
+    durationMs < (parameters.windowMinMs ?? 0)
+  ) {
+    reasons.push('wrong_shape');
+  }
+  return reasons;
+}
+
+/** Returns every condition that movement fails, those on its pose included. */
+export function listMovementFailures(
+  movement: MovementFeatures,
+  parameters: GestureParameters,
+): RejectionReason[] {
+  const reasons = listStrokeFailures(movement, parameters);
+  if (!isPoseSteady(movement.pose, parameters.poseLimits)) reasons.push('arm_moving');
+  return reasons;
+}
+
+/** Returns whether a stroke raises the arm from hanging or drops it there. Neither is a flick. */
+export function isArmRaiseOrDrop({
+  kind,
+  sign,
+  angleDeg,
+  startPitchDeg,
+}: MovementCandidate): boolean {
+  const lowestPitchDeg = Math.min(startPitchDeg, startPitchDeg + sign * angleDeg);
+  return kind !== 'rotate' && lowestPitchDeg < MAX_HANGING_PITCH_DEG;
+}

@@ -1,0 +1,66 @@
+import type { Movement } from './movementCandidate';
+import { createStrokeDetector, type Stroke } from './strokeDetector';
+
+const STROKE_EDGE_RAD_PER_S = 1.5;
+const MIN_STROKE_PEAK_RAD_PER_S = 4;
+const MIN_STROKE_ANGLE_DEG = 25;
+const MAX_PAUSE_MS = 400;
+/** A stroke much smaller or slower than its neighbor is a wind-up or a rebound, not its pair. */
+const MIN_ANGLE_RATIO = 0.4;
+const MIN_PEAK_RATIO = 0.3;
+
+export interface RotationDetector {
+  /** rollRadPerS is positive clockwise, as the wearer sees it. */
+  addRollVelocity(rollRadPerS: number, timeMs: number, intervalMs: number): void;
+  reset(): void;
+}
+
+function getSizeRatio(first: number, second: number): number {
+  return Math.min(first, second) / Math.max(first, second);
+}
+
+function isOutAndBack(first: Stroke, second: Stroke): boolean {
+  return (
+    first.sign !== second.sign &&
+    getSizeRatio(first.angleDeg, second.angleDeg) >= MIN_ANGLE_RATIO &&
+    getSizeRatio(first.peakRadPerS, second.peakRadPerS) >= MIN_PEAK_RATIO
+  );
+}
+
+/** Pairs each stroke about the forearm axis with its return stroke. */
+export function createRotationDetector(onMovement: (movement: Movement) => void): RotationDetector {
+  let unpairedStroke: Stroke | null = null;
+
+  const strokeDetector = createStrokeDetector(STROKE_EDGE_RAD_PER_S, (stroke) => {
+    if (stroke.peakRadPerS < MIN_STROKE_PEAK_RAD_PER_S) return;
+    if (stroke.angleDeg < MIN_STROKE_ANGLE_DEG) return;
+    const firstStroke = unpairedStroke;
+    if (!firstStroke || !isOutAndBack(firstStroke, stroke)) {
+      unpairedStroke = stroke;
+      return;
+    }
+    unpairedStroke = null;
+    onMovement({
+      ...firstStroke,
+      kind: 'rotate',
+      isComplete: true,
+      endMs: stroke.endMs,
+      peakRadPerS: Math.max(firstStroke.peakRadPerS, stroke.peakRadPerS),
+    });
+  });
+
+  return {
+    addRollVelocity(rollRadPerS, timeMs, intervalMs) {
+      strokeDetector.addVelocity(rollRadPerS, timeMs, intervalMs);
+      const stroke = unpairedStroke;
+      if (stroke && timeMs - stroke.endMs > MAX_PAUSE_MS && !strokeDetector.isInStroke()) {
+        unpairedStroke = null;
+        onMovement({ ...stroke, kind: 'rotate', isComplete: false });
+      }
+    },
+    reset() {
+      unpairedStroke = null;
+      strokeDetector.reset();
+    },
+  };
+}

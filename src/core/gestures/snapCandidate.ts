@@ -1,0 +1,68 @@
+import type { PoseMotion } from '../model/gestureProfile';
+import type { ForearmAxisSign } from '../sensors/samples';
+import {
+  getAttitude,
+  getMaxSnapSignal,
+  measureRotation,
+  type MotionHistory,
+} from './motionHistory';
+import { MIN_POSE_HISTORY_MS, POSE_END_MS, POSE_START_MS } from './poseMotion';
+import { type Spike, SPIKE_TAIL_MS } from './spikeDetector';
+
+const ENVELOPE_OFFSETS_MS = [-100, -80, -60, -40, -20, 0, 20, 40, 60, 80];
+/** A bin spans at least one period of the wrist's ringing, so the envelope ignores its phase. */
+const ENVELOPE_BIN_RADIUS_MS = 15;
+/** Aiming adds almost nothing to the snap signal, so it must be quiet for longer than the pose. */
+const QUIET_START_MS = 700;
+/** A spike within a larger turn or roll is the watch shifting on the wrist during a movement. */
+const MAX_ROTATION_DEG = 35;
+const RISE_TIME_MS = 40;
+
+export interface SnapFeatures {
+  /** In m/s², on the high-passed acceleration. */
+  peak: number;
+  /** The snap signal at ENVELOPE_OFFSETS_MS from the peak, as a share of the peak. */
+  envelope: number[];
+  pose: PoseMotion;
+  wristRollDeg: number | null;
+}
+
+export interface SnapCandidate extends SnapFeatures {
+  timeMs: number;
+  /** The last moment before the jolt, at which the target is read. */
+  onsetMs: number;
+  pitchDeg: number;
+}
+
+/** Returns the features of spike, or null when its pose is unknown or it is part of a movement. */
+export function measureSnapCandidate(
+  { timeMs, peak }: Spike,
+  history: MotionHistory,
+  forearmAxisSign: ForearmAxisSign,
+): SnapCandidate | null {
+  const poseEndMs = timeMs - POSE_END_MS;
+  const poseEntry = history.accelerations.findEntry(poseEndMs);
+  if (!poseEntry || !history.accelerations.findEntry(timeMs - MIN_POSE_HISTORY_MS)) return null;
+
+  const spikeRotation = measureRotation(history, poseEndMs, timeMs + SPIKE_TAIL_MS);
+  if (Math.max(spikeRotation.turnDeg, spikeRotation.rollDeg) > MAX_ROTATION_DEG) return null;
+
+  const poseRotation = measureRotation(history, timeMs - POSE_START_MS, poseEndMs);
+  const getEnvelopeValue = (offsetMs: number): number => {
+    const binStartMs = timeMs + offsetMs - ENVELOPE_BIN_RADIUS_MS;
+    return getMaxSnapSignal(history, binStartMs, binStartMs + 2 * ENVELOPE_BIN_RADIUS_MS) / peak;
+  };
+  return {
+    timeMs,
+    onsetMs: timeMs - RISE_TIME_MS,
+    peak,
+    envelope: ENVELOPE_OFFSETS_MS.map(getEnvelopeValue),
+    pose: {
+      turnDeg: poseRotation.turnDeg,
+      angularVelocityRadPerS: poseRotation.peakRadPerS,
+      noiseRatio: getMaxSnapSignal(history, timeMs - QUIET_START_MS, poseEndMs) / peak,
+      windUpDeg: spikeRotation.turnDeg,
+    },
+    ...getAttitude(poseEntry, forearmAxisSign),
+  };
+}

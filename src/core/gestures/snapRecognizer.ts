@@ -1,0 +1,108 @@
+import type { GestureOnset, RejectionReason } from './pipelineTypes';
+import { type RecognizerContext, REPEAT_WINDOW_MS } from './recognizerContext';
+import type { SnapCandidate } from './snapCandidate';
+import { listSnapFailures, listSpikeFailures } from './snapConditions';
+import { SPIKE_TAIL_MS } from './spikeDetector';
+
+/** A touch event reaches JavaScript up to this long after the finger has hit the screen. */
+const TOUCH_LATENCY_MS = 200;
+
+interface FirstSnap extends GestureOnset {
+  timeMs: number;
+}
+
+export interface SnapRecognizer {
+  addCandidate(candidate: SnapCandidate): void;
+  /** Fires the pending snap once no second snap can follow it. */
+  advanceTime(timeMs: number): void;
+  /** Discards the pending snap if it came at or after startMs. */
+  discardSnapSince(startMs: number): void;
+  /** Discards the pending snap if it can be the impact of a touch that was reported just now. */
+  discardTouchSnap(): void;
+  getPendingDeviceId(): string | null;
+}
+
+/** Decides between a single and a double snap, so that the two never both fire. */
+export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer {
+  const { listener } = context;
+  let pendingSnap: FirstSnap | null = null;
+  let previousSnap: FirstSnap | null = null;
+  let windowStartMs = 0;
+  let windowEndMs = -Infinity;
+  let refractoryEndMs = -Infinity;
+  let latestTimeMs = -Infinity;
+
+  function addSecondSnap(firstSnap: FirstSnap, candidate: SnapCandidate): void {
+    const { snap } = context.getParameters();
+    if (listSpikeFailures(candidate, snap).length > 0) return;
+
+    if (pendingSnap && candidate.timeMs >= windowStartMs && candidate.timeMs <= windowEndMs) {
+      pendingSnap = null;
+      windowEndMs = candidate.timeMs;
+      refractoryEndMs = candidate.timeMs + snap.minGapMs;
+      listener.onGesture({ ...firstSnap, kind: 'double_snap' });
+    } else {
+      listener.onRejectedAttempt?.({ ...firstSnap, kind: 'double_snap', reason: 'outside_window' });
+    }
+  }
+
+  function listFailures(candidate: SnapCandidate, deviceId: string | null): RejectionReason[] {
+    const isRepeat =
+      previousSnap?.deviceId === deviceId &&
+      candidate.timeMs - previousSnap.timeMs <= REPEAT_WINDOW_MS;
+    // The previous snap is not noise. It has left the arm in place, so the other limits apply.
+    const pose = isRepeat ? { ...candidate.pose, noiseRatio: 0 } : candidate.pose;
+    return listSnapFailures({ ...candidate, pose }, context.getParameters().snap);
+  }
+
+  function addFirstSnap(candidate: SnapCandidate): void {
+    const { timeMs } = candidate;
+    const onset = context.getOnset(candidate.onsetMs, candidate.pitchDeg);
+    const [reason, ...otherReasons] = listFailures(candidate, onset.deviceId);
+    if (reason) {
+      // A weak spike that also fails another condition is ordinary motion, not an attempt.
+      const isAttempt = reason !== 'too_soft' || otherReasons.length === 0;
+      if (isAttempt) listener.onRejectedAttempt?.({ ...onset, timeMs, kind: 'snap', reason });
+      return;
+    }
+
+    const { snap, double_snap: doubleSnap } = context.getParameters();
+    previousSnap = { ...onset, timeMs };
+    windowStartMs = timeMs + (doubleSnap.windowMinMs ?? 0);
+    windowEndMs = timeMs + (doubleSnap.windowMaxMs ?? 0);
+    refractoryEndMs = Math.min(timeMs + snap.minGapMs, windowStartMs);
+    if (context.isInstantSnapDevice(onset.deviceId)) {
+      listener.onGesture({ ...previousSnap, kind: 'snap' });
+    } else {
+      pendingSnap = previousSnap;
+      listener.onFirstSnap?.(onset);
+    }
+  }
+
+  function discardSnapSince(startMs: number): void {
+    if (!pendingSnap || pendingSnap.timeMs < startMs) return;
+    pendingSnap = null;
+    previousSnap = null;
+  }
+
+  return {
+    addCandidate(candidate) {
+      if (candidate.timeMs < refractoryEndMs) return;
+      // A snap shortly after the window belongs to a slow double snap, and must not toggle again.
+      const sequenceEndMs = windowEndMs + context.getParameters().snap.minGapMs;
+      if (previousSnap && candidate.timeMs <= sequenceEndMs) addSecondSnap(previousSnap, candidate);
+      else addFirstSnap(candidate);
+    },
+    advanceTime(timeMs) {
+      latestTimeMs = timeMs;
+      // A second snap at the very end of the window is reported SPIKE_TAIL_MS later.
+      if (!pendingSnap || timeMs < windowEndMs + SPIKE_TAIL_MS) return;
+      const firstSnap = pendingSnap;
+      pendingSnap = null;
+      listener.onGesture({ ...firstSnap, kind: 'snap' });
+    },
+    discardSnapSince,
+    discardTouchSnap: () => discardSnapSince(latestTimeMs - TOUCH_LATENCY_MS),
+    getPendingDeviceId: () => pendingSnap?.deviceId ?? null,
+  };
+}

@@ -1,0 +1,112 @@
+import type { GestureParameters } from '../gestures/gestureParameters';
+import type { MovementCandidate } from '../gestures/movementCandidate';
+import { listMovementFailures } from '../gestures/movementConditions';
+import type { SnapCandidate, SnapFeatures } from '../gestures/snapCandidate';
+import { listSnapFailures, listSpikeFailures } from '../gestures/snapConditions';
+import type { MovementKind } from '../model/trigger';
+import { MAX_VALID_GAP_MS, MIN_VALID_GAP_MS } from './trainDoubleSnap';
+import { WIDEST_PARAMETERS } from './trainingLimits';
+import { isNonSnapPrompt, NON_SNAP_DURATION_MS, type TrainingPrompt } from './trainingPlan';
+import type { TrainingSample } from './trainingSample';
+
+/** Pressing the fingers together can cause a small spike this long before the snap itself. */
+const SNAP_SELECTION_MS = 400;
+/** Longer than a valid gap, so that the second snap of a slow pair does not start a new pair. */
+const SECOND_SNAP_TIMEOUT_MS = MAX_VALID_GAP_MS + 400;
+const MAX_NON_SNAP_SPIKE_COUNT = 5;
+
+/** Builds the sample of one prompt from the candidates that follow it. */
+export interface SampleCollector {
+  addSnapCandidate?(candidate: SnapCandidate): void;
+  addMovementCandidate?(candidate: MovementCandidate): void;
+  /** Called for each acceleration sample. Returns the training sample once it is complete. */
+  pollSample(timeMs: number, snapSignal: number): TrainingSample | null;
+}
+
+function getSnapFeatures({ peak, envelope, pose, wristRollDeg }: SnapCandidate): SnapFeatures {
+  return { peak, envelope, pose, wristRollDeg };
+}
+
+function isSnapAttempt(candidate: SnapCandidate): boolean {
+  return listSnapFailures(candidate, WIDEST_PARAMETERS.snap).length === 0;
+}
+
+function createSnapCollector(): SampleCollector {
+  let strongest: SnapCandidate | null = null;
+  return {
+    addSnapCandidate(candidate) {
+      if (isSnapAttempt(candidate) && candidate.peak > (strongest?.peak ?? 0)) {
+        strongest = candidate;
+      }
+    },
+    pollSample(timeMs) {
+      if (!strongest || timeMs - strongest.timeMs < SNAP_SELECTION_MS) return null;
+      return { type: 'snap', ...getSnapFeatures(strongest) };
+    },
+  };
+}
+
+function createNonSnapCollector(): SampleCollector {
+  const spikes: SnapFeatures[] = [];
+  let startMs: number | null = null;
+  let peak = 0;
+  return {
+    addSnapCandidate(candidate) {
+      if (isSnapAttempt(candidate)) spikes.push(getSnapFeatures(candidate));
+    },
+    pollSample(timeMs, snapSignal) {
+      startMs ??= timeMs;
+      peak = Math.max(peak, snapSignal);
+      if (timeMs - startMs < NON_SNAP_DURATION_MS) return null;
+      spikes.sort((first, second) => second.peak - first.peak);
+      return { type: 'non_snap', peak, spikes: spikes.slice(0, MAX_NON_SNAP_SPIKE_COUNT) };
+    },
+  };
+}
+
+function createDoubleSnapCollector({ peakThreshold }: GestureParameters): SampleCollector {
+  let firstSnap: SnapCandidate | null = null;
+  let gapMs: number | null = null;
+  return {
+    addSnapCandidate(candidate) {
+      if (candidate.peak < peakThreshold) return;
+      if (!firstSnap) {
+        if (isSnapAttempt(candidate)) firstSnap = candidate;
+        return;
+      }
+      // The decay of the first snap is highest at its start; a second snap is a new maximum.
+      const isNewPeak = listSpikeFailures(candidate, WIDEST_PARAMETERS.snap).length === 0;
+      const elapsedMs = Math.round(candidate.timeMs - firstSnap.timeMs);
+      if (isNewPeak && elapsedMs >= MIN_VALID_GAP_MS) gapMs = elapsedMs;
+    },
+    pollSample(timeMs) {
+      if (!firstSnap) return null;
+      if (gapMs === null && timeMs - firstSnap.timeMs < SECOND_SNAP_TIMEOUT_MS) return null;
+      return { type: 'double_snap', gapMs, pose: firstSnap.pose };
+    },
+  };
+}
+
+function createMovementCollector(kind: MovementKind): SampleCollector {
+  let sample: TrainingSample | null = null;
+  return {
+    addMovementCandidate(candidate) {
+      if (candidate.kind !== kind || !candidate.isComplete) return;
+      if (listMovementFailures(candidate, WIDEST_PARAMETERS[kind]).length > 0) return;
+      const { peakRadPerS, durationMs, axisShares, pose } = candidate;
+      sample = { type: 'movement', peakRadPerS, durationMs, axisShares, pose };
+    },
+    pollSample: () => sample,
+  };
+}
+
+/** snapParameters are the person's current ones, which the two snaps of a pair must reach. */
+export function createSampleCollector(
+  prompt: TrainingPrompt,
+  snapParameters: GestureParameters,
+): SampleCollector {
+  if (isNonSnapPrompt(prompt)) return createNonSnapCollector();
+  if (prompt === 'snap') return createSnapCollector();
+  if (prompt === 'double_snap') return createDoubleSnapCollector(snapParameters);
+  return createMovementCollector(prompt);
+}

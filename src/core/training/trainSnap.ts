@@ -1,0 +1,84 @@
+import { median, quantile } from 'simple-statistics';
+
+import { DEFAULT_PARAMETERS, type GestureParameters } from '../gestures/gestureParameters';
+import { listSnapFailures } from '../gestures/snapConditions';
+import { countLeaveOneOutMatches, getMeanVector } from './sampleStatistics';
+import { widenPoseLimits } from './trainingLimits';
+import { MIN_VALID_SAMPLE_COUNT, type TrainingFit } from './trainingResult';
+import type { SampleOfType, TrainingSample } from './trainingSample';
+
+type Snap = SampleOfType<'snap'>;
+type NonSnap = SampleOfType<'non_snap'>;
+
+/** Half of the quarter turn between a palm that faces down and one that faces the other hand. */
+const WRIST_ROLL_TOLERANCE_DEG = 45;
+
+function listPeaks(samples: { peak: number }[]): number[] {
+  return samples.map(({ peak }) => peak);
+}
+
+function getPeakPercentiles(
+  snaps: Snap[],
+  nonSnaps: NonSnap[],
+): { snapP10: number; nonSnapP90: number } {
+  return {
+    snapP10: quantile(listPeaks(snaps), 0.1),
+    nonSnapP90: quantile(listPeaks(nonSnaps), 0.9),
+  };
+}
+
+/** Returns the range around the person's usual wrist roll that covers all of snaps. */
+function fitWristRoll(snaps: Snap[]): Partial<GestureParameters> {
+  const rollsDeg = snaps.flatMap(({ wristRollDeg }) => wristRollDeg ?? []);
+  if (rollsDeg.length === 0) return {};
+  const medianDeg = median(rollsDeg);
+  return {
+    wristRollMinDeg: Math.max(0, Math.min(medianDeg - WRIST_ROLL_TOLERANCE_DEG, ...rollsDeg)),
+    wristRollMaxDeg: Math.min(180, Math.max(medianDeg + WRIST_ROLL_TOLERANCE_DEG, ...rollsDeg)),
+  };
+}
+
+function fitParameters(snaps: Snap[], nonSnaps: NonSnap[]): GestureParameters {
+  const { snapP10, nonSnapP90 } = getPeakPercentiles(snaps, nonSnaps);
+  return {
+    ...DEFAULT_PARAMETERS.snap,
+    ...fitWristRoll(snaps),
+    peakThreshold: (snapP10 + nonSnapP90) / 2,
+    templateVector: getMeanVector(snaps.map(({ envelope }) => envelope)),
+    poseLimits: widenPoseLimits('snap', snaps),
+  };
+}
+
+export function trainSnap(samples: readonly TrainingSample[]): TrainingFit | null {
+  const snaps = samples.filter((sample) => sample.type === 'snap');
+  const nonSnaps = samples.filter((sample) => sample.type === 'non_snap');
+  if (Math.min(snaps.length, nonSnaps.length) < MIN_VALID_SAMPLE_COUNT) return null;
+
+  const recognizedCount = countLeaveOneOutMatches(
+    snaps,
+    (snap, otherSnaps) => listSnapFailures(snap, fitParameters(otherSnaps, nonSnaps)).length === 0,
+  );
+  const falseAcceptCount = countLeaveOneOutMatches(nonSnaps, ({ spikes }, otherNonSnaps) => {
+    const parameters = fitParameters(snaps, otherNonSnaps);
+    return spikes.some((spike) => listSnapFailures(spike, parameters).length === 0);
+  });
+  const recall = recognizedCount / snaps.length;
+  const falseAcceptRate = falseAcceptCount / nonSnaps.length;
+  const { snapP10, nonSnapP90 } = getPeakPercentiles(snaps, nonSnaps);
+  const peakMarginRatio = snapP10 > nonSnapP90 ? (snapP10 - nonSnapP90) / snapP10 : 0;
+
+  const parameters = fitParameters(snaps, nonSnaps);
+  return {
+    parameters,
+    quality: Math.max(0, recall - falseAcceptRate) * Math.min(1, 0.5 + peakMarginRatio),
+    sampleCount: snaps.length + nonSnaps.length,
+    recognizedCount,
+    attemptCount: snaps.length,
+    plot: {
+      type: 'peaks',
+      snapPeaks: listPeaks(snaps),
+      nonSnapPeaks: listPeaks(nonSnaps),
+      threshold: parameters.peakThreshold,
+    },
+  };
+}
