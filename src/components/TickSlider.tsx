@@ -50,7 +50,13 @@ export function TickSlider({
   const range = { min, max, step, isCircular };
   const currentValue = value ?? min;
   const valueText = value === null ? t('common.notSet') : formatValue(value);
-  const gesture = useSliderGesture({ value: currentValue, range, trackWidth, onChange });
+  const gesture = useSliderGesture({
+    testId: label,
+    value: currentValue,
+    range,
+    trackWidth,
+    onChange,
+  });
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const valueOffset = nativeEvent.actionName === 'increment' ? step : -step;

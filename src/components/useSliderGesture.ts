@@ -8,6 +8,7 @@ import { useStableCallback } from './useStableCallback';
 const STEPS_PER_HAPTIC = 5;
 
 interface SliderGestureOptions {
+  testId: string;
   value: number;
   range: SliderRange;
   trackWidth: number;
@@ -16,6 +17,7 @@ interface SliderGestureOptions {
 
 /** Returns a relative drag: the value moves from where it was, and never jumps to the finger. */
 export function useSliderGesture({
+  testId,
   value,
   range,
   trackWidth,
@@ -44,11 +46,12 @@ export function useSliderGesture({
   return useMemo(
     () =>
       Gesture.Pan()
+        .withTestId(testId)
         .runOnJS(true)
         .activeOffsetX([-4, 4])
         .failOffsetY([-12, 12])
         .onStart(handleStart)
         .onUpdate(handleUpdate),
-    [handleStart, handleUpdate],
+    [testId, handleStart, handleUpdate],
   );
 }

@@ -4,5 +4,6 @@ export const welcome: typeof english = {
   tagline: 'Apunta a una luz. Chasquea los dedos.\nTu reloj hace el resto.',
   connect: 'Conectar hub',
   tryDemo: 'Probar la demo',
+  restore: 'Restaurar una copia',
   privacy: 'Solo se comunica con tu Home Assistant.',
 };

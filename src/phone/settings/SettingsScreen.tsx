@@ -15,7 +15,8 @@ import { WipeRow } from './WipeRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { services } = usePhoneRuntime();
+  const { services, deleteAllData } = usePhoneRuntime();
+  const disconnectHub = useHubStore((state) => state.disconnectHub);
   const hasHub = useHubStore(({ connection }) => connection !== null);
 
   return (
@@ -32,9 +33,11 @@ export function SettingsScreen(): ReactElement {
         caption={t('settings.backup.caption')}
         onPress={() => router.push('/backup')}
       />
-      {hasHub && <WipeRow operation="disconnectHub" icon="unlink-outline" />}
+      {hasHub && (
+        <WipeRow translationKey="disconnectHub" icon="unlink-outline" onWipe={disconnectHub} />
+      )}
       <PendingWipeNotice />
-      <WipeRow operation="deleteAllData" icon="trash-outline" />
+      <WipeRow translationKey="deleteAllData" icon="trash-outline" onWipe={deleteAllData} />
 
       <SectionHeader title={t('common.appName')} />
       <NavigationRow

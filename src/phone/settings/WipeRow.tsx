@@ -5,19 +5,19 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import type { IconName } from '../../components/Icon';
 import { NavigationRow } from '../../components/NavigationRow';
 import { Notice } from '../../components/Notice';
-import { usePhoneRuntime, useSyncStore } from '../runtime/PhoneRuntimeContext';
+import { useSyncStore } from '../runtime/PhoneRuntimeContext';
+import type { SaveResult } from '../runtime/saveResult';
 import { useRetryableWrite } from '../shell/WriteRetryProvider';
 
 interface WipeRowProps {
-  /** The runtime method to call, which also names the row's strings. */
-  operation: 'disconnectHub' | 'deleteAllData';
+  translationKey: 'disconnectHub' | 'deleteAllData';
   icon: IconName;
+  onWipe: () => Promise<SaveResult>;
 }
 
 /** A row that removes data from both the phone and the watch, after a confirmation. */
-export function WipeRow({ operation, icon }: WipeRowProps): ReactElement {
+export function WipeRow({ translationKey, icon, onWipe }: WipeRowProps): ReactElement {
   const { t } = useTranslation();
-  const runtime = usePhoneRuntime();
   const runWrite = useRetryableWrite();
   const isWatchUnreachable = useSyncStore(
     ({ peerStatus, watchReport }) => watchReport !== null && peerStatus.state !== 'reachable',
@@ -26,7 +26,7 @@ export function WipeRow({ operation, icon }: WipeRowProps): ReactElement {
 
   function confirmWipe(): void {
     setIsConfirming(false);
-    void runWrite(runtime[operation]);
+    void runWrite(onWipe);
   }
 
   return (
@@ -34,16 +34,16 @@ export function WipeRow({ operation, icon }: WipeRowProps): ReactElement {
       <NavigationRow
         icon={icon}
         tone="error"
-        title={t(`settings.${operation}.title`)}
-        caption={t(`settings.${operation}.caption`)}
+        title={t(`settings.${translationKey}.title`)}
+        caption={t(`settings.${translationKey}.caption`)}
         hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
         isOpen={isConfirming}
-        title={t(`settings.${operation}.question`)}
-        message={t(`settings.${operation}.message`)}
-        confirmLabel={t(`settings.${operation}.confirm`)}
+        title={t(`settings.${translationKey}.question`)}
+        message={t(`settings.${translationKey}.message`)}
+        confirmLabel={t(`settings.${translationKey}.confirm`)}
         isDestructive
         onConfirm={confirmWipe}
         onCancel={() => setIsConfirming(false)}

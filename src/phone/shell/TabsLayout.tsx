@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TabOverlayHeightContext } from '../../components/ScreenFrame';
+import { WatchStatusBar } from '../watchLink/WatchStatusBar';
 import { FloatingBarSlot } from './FloatingBarSlot';
 import { TabBar } from './TabBar';
 import { useIsSetUp } from './useIsSetUp';
@@ -26,7 +27,9 @@ export function TabsLayout(): ReactElement {
             className="absolute inset-x-0 bottom-0"
             onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
           >
-            <FloatingBarSlot>{null}</FloatingBarSlot>
+            <FloatingBarSlot>
+              <WatchStatusBar />
+            </FloatingBarSlot>
             <TabBar {...tabBarProps} />
           </View>
         )}

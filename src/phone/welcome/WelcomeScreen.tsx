@@ -25,6 +25,13 @@ export function WelcomeScreen(): ReactElement {
   return (
     <ScreenFrame>
       <ScrollView contentContainerClassName="grow overflow-hidden">
+        <Button
+          variant="text"
+          size="small"
+          label={t('welcome.restore')}
+          onPress={() => router.push('/backup')}
+          className="z-10 mr-2.5 self-end"
+        />
         <WelcomeIllustration />
         <View className="gap-2 px-6 pb-4">
           <Text role="heading" variant="display" style={WORDMARK_STYLE}>
