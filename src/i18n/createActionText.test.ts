@@ -1,11 +1,13 @@
 import { createEntity } from '../../test/factories';
 import { summarizeEntity } from '../core/actions/summarizeEntity';
 import { createActionText, type ActionText } from './createActionText';
+import { createFormatters } from './createFormatters';
 import { createI18n } from './createI18n';
 
-const actionTexts = (['en', 'es'] as const).map((language) =>
-  createActionText(createI18n(language).t),
-);
+const actionTexts = (['en', 'es'] as const).map((language) => {
+  const { t } = createI18n(language);
+  return createActionText(t, createFormatters(language, t));
+});
 
 /** Returns the English and the Spanish text, with no-break spaces as plain spaces. */
 function formatInBothLanguages(formatText: (actionText: ActionText) => string): string[] {

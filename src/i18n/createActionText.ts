@@ -9,11 +9,13 @@ import {
   getDisplayValue,
   type ActionParameter,
   type CatalogActionId,
+  type NumberParameter,
   type ParameterizedActionId,
 } from '../core/actions/catalog/catalogAction';
 import type { ActionMapping, MappingData } from '../core/model/actionMapping';
 import type { ActionMessage, EntitySummary } from '../core/model/actionOutcome';
 import { getEntityDomain } from '../core/model/device';
+import type { Formatters } from './createFormatters';
 import { actions } from './en/actions';
 
 const MAX_WARM_KELVIN = 3_300;
@@ -33,6 +35,8 @@ export interface ActionText {
   formatEntitySummary(summary: EntitySummary): string;
   /** "Hub unreachable" */
   formatActionMessage(message: ActionMessage): string;
+  /** "20%", "21.5°" or "2700 K" */
+  formatQuantity(value: number, unit: NumberParameter['unit']): string;
   /** "Brighter by 20%" */
   formatMapping(mapping: Pick<ActionMapping, 'trigger' | 'service' | 'data'>): string;
 }
@@ -45,7 +49,9 @@ function isParameterized(actionId: CatalogActionId): actionId is ParameterizedAc
   return actionId in actions.descriptions;
 }
 
-export function createActionText(t: TFunction): ActionText {
+export function createActionText(t: TFunction, formatters: Formatters): ActionText {
+  const { formatNumber, formatPercent } = formatters;
+
   function formatState(state: string): string {
     return isKnownState(state) ? t(`actions.states.${state}`) : state.replace(/_/g, ' ');
   }
@@ -55,18 +61,17 @@ export function createActionText(t: TFunction): ActionText {
     if (STATELESS_DOMAIN_MESSAGES.has(entityDomain)) return formatState('ready');
     if (entityDomain === 'script') return formatState(state === 'on' ? 'running' : 'ready');
     if (stateUnit && Number.isFinite(Number(state))) {
-      return t('actions.units.quantity', { value: Number(state), unit: stateUnit });
+      return `${formatNumber(Number(state))}\u00a0${stateUnit}`;
     }
     return formatState(state);
   }
 
   function formatDetail(summary: EntitySummary): string | null {
-    const { isMuted, levelPct, temperatures = [], temperatureUnit: unit } = summary;
-    const [value, secondValue] = temperatures;
+    const { isMuted, levelPct, temperatures, temperatureUnit = '°' } = summary;
     if (isMuted) return formatState('muted');
-    if (levelPct !== undefined) return t('actions.units.percent', { value: levelPct });
-    if (secondValue !== undefined) return t('actions.units.range', { value, secondValue, unit });
-    return value === undefined ? null : t('actions.units.quantity', { value, unit });
+    if (levelPct !== undefined) return formatPercent(levelPct / 100);
+    if (!temperatures) return null;
+    return `${temperatures.map((value) => formatNumber(value)).join('–')}\u00a0${temperatureUnit}`;
   }
 
   function formatEntitySummary(summary: EntitySummary): string {
@@ -87,10 +92,16 @@ export function createActionText(t: TFunction): ActionText {
     return t(`actions.messages.${message.code}`);
   }
 
+  function formatQuantity(value: number, unit: NumberParameter['unit']): string {
+    if (unit === 'percent') return formatPercent(value / 100);
+    return unit === 'degrees' ? `${formatNumber(value)}°` : `${value}\u00a0K`;
+  }
+
   function formatColorTemperature(kelvin: number): string {
-    if (kelvin <= MAX_WARM_KELVIN) return t('actions.colorTemperatures.warm', { kelvin });
-    if (kelvin <= MAX_NEUTRAL_KELVIN) return t('actions.colorTemperatures.neutral', { kelvin });
-    return t('actions.colorTemperatures.cool', { kelvin });
+    const value = formatQuantity(kelvin, 'kelvin');
+    if (kelvin <= MAX_WARM_KELVIN) return t('actions.colorTemperatures.warm', { value });
+    if (kelvin <= MAX_NEUTRAL_KELVIN) return t('actions.colorTemperatures.neutral', { value });
+    return t('actions.colorTemperatures.cool', { value });
   }
 
   function formatParameter(parameter: ActionParameter, data: MappingData): string {
@@ -101,13 +112,14 @@ export function createActionText(t: TFunction): ActionText {
     const value = getDisplayValue(parameter, data);
     return parameter.unit === 'kelvin'
       ? formatColorTemperature(value)
-      : t(`actions.units.${parameter.unit}`, { value });
+      : formatQuantity(value, parameter.unit);
   }
 
   return {
     formatState,
     formatEntitySummary,
     formatActionMessage,
+    formatQuantity,
     formatMapping(mapping) {
       // The temperature unit affects only limits and defaults, which a description does not use.
       const domainActions = listDomainActions(getEntityDomain(mapping.service), '°C');

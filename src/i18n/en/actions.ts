@@ -60,16 +60,10 @@ export const actions = {
     set_position: 'Open to {{value}}',
     set_speed: 'Speed to {{value}}',
   },
-  units: {
-    percent: '{{value, number}}%',
-    degrees: '{{value, number}}°',
-    quantity: '{{value, number}}\u00a0{{unit}}',
-    range: '{{value, number}}–{{secondValue, number}}\u00a0{{unit}}',
-  },
   colorTemperatures: {
-    warm: 'Warm white, {{kelvin}}\u00a0K',
-    neutral: 'Neutral white, {{kelvin}}\u00a0K',
-    cool: 'Cool white, {{kelvin}}\u00a0K',
+    warm: 'Warm white, {{value}}',
+    neutral: 'Neutral white, {{value}}',
+    cool: 'Cool white, {{value}}',
   },
   states: {
     on: 'On',

@@ -62,16 +62,10 @@ export const actions: typeof english = {
     set_position: 'Abrir al {{value}}',
     set_speed: 'Velocidad al {{value}}',
   },
-  units: {
-    percent: '{{value, number}}\u00a0%',
-    degrees: '{{value, number}}°',
-    quantity: '{{value, number}}\u00a0{{unit}}',
-    range: '{{value, number}}–{{secondValue, number}}\u00a0{{unit}}',
-  },
   colorTemperatures: {
-    warm: 'Blanco cálido, {{kelvin}}\u00a0K',
-    neutral: 'Blanco neutro, {{kelvin}}\u00a0K',
-    cool: 'Blanco frío, {{kelvin}}\u00a0K',
+    warm: 'Blanco cálido, {{value}}',
+    neutral: 'Blanco neutro, {{value}}',
+    cool: 'Blanco frío, {{value}}',
   },
   states: {
     on: 'Encendido',

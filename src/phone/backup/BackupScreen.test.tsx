@@ -1,0 +1,164 @@
+import { fireEvent } from '@testing-library/react-native';
+
+import {
+  createDevice,
+  createHome,
+  createMapping,
+  createRoom,
+  TIMESTAMP,
+} from '../../../test/factories';
+import { TEST_HUB_CREDENTIALS } from '../../../test/harness/createTestHub';
+import {
+  renderPhone,
+  type RenderedApps,
+  type RenderOptions,
+} from '../../../test/harness/renderApps';
+import { formatBackup, MAX_BACKUP_BYTES } from '../../core/backup/backup';
+import { parseBackup } from '../../core/backup/parseBackup';
+
+const currentHome = createHome({ devices: [createDevice()] });
+const deskLamp = createDevice({ name: 'Desk lamp', roomId: 'study', entityId: 'light.desk_lamp' });
+const savedHome = createHome({
+  rooms: [createRoom({ id: 'study', name: 'Study' })],
+  devices: [deskLamp],
+  mappings: [createMapping({ deviceId: deskLamp.id })],
+});
+const backup = { createdAt: TIMESTAMP, demoMode: false, home: savedHome };
+
+function renderBackup(options: RenderOptions = {}) {
+  return renderPhone({ route: '/backup', home: currentHome, ...options });
+}
+
+async function pressButton({ phone, advanceTime }: RenderedApps, name: string) {
+  fireEvent.press(phone.getByRole('button', { name }));
+  await advanceTime(0);
+}
+
+async function renderWithPickedFile(text: string | null, options?: RenderOptions) {
+  const app = await renderBackup(options);
+  app.phoneServices.files.setPickedText(text);
+  await pressButton(app, 'Choose a backup file');
+  return app;
+}
+
+describe('saving a backup', () => {
+  it('shares a dated file that holds the home', async () => {
+    const app = await renderBackup();
+
+    await pressButton(app, 'Save backup');
+
+    const [file] = app.phoneServices.files.sharedFiles;
+    expect(file?.fileName).toMatch(/^tino-backup-2027-01-\d\d\.json$/);
+    expect(parseBackup(file!.text)).toMatchObject({ backup: { home: currentHome } });
+  });
+
+  it('leaves the token out', async () => {
+    const app = await renderBackup();
+
+    await pressButton(app, 'Save backup');
+
+    expect(app.phoneServices.files.sharedFiles[0]?.text).not.toContain(TEST_HUB_CREDENTIALS.token);
+  });
+
+  it('reports a share sheet that fails', async () => {
+    const app = await renderBackup();
+    jest
+      .spyOn(app.phoneServices.files, 'shareTextFile')
+      .mockResolvedValue({ ok: false, errorCode: 'share_failed' });
+
+    await pressButton(app, 'Save backup');
+
+    expect(app.phone.getByText(/Couldn’t share the file/)).toBeOnTheScreen();
+  });
+
+  it('is not offered for an empty home', async () => {
+    const { phone } = await renderBackup({ home: undefined });
+
+    expect(phone.queryByRole('button', { name: 'Save backup' })).toBeNull();
+  });
+});
+
+describe('choosing a file', () => {
+  it('previews its rooms and devices', async () => {
+    const { phone } = await renderWithPickedFile(formatBackup(backup));
+
+    expect(phone.getByText('Study')).toBeOnTheScreen();
+    expect(phone.getByText('Desk lamp')).toBeOnTheScreen();
+  });
+
+  it('changes nothing when the preview is closed', async () => {
+    const app = await renderWithPickedFile(formatBackup(backup));
+
+    await pressButton(app, 'Close');
+
+    expect(app.getHome()).toEqual(currentHome);
+  });
+
+  it('shows no error when the picker is cancelled', async () => {
+    const { phone } = await renderWithPickedFile(null);
+
+    expect(phone.queryByText('Nothing was restored')).toBeNull();
+  });
+
+  it.each([
+    [/isn’t a Tino backup/, '{"name": "recipes"}'],
+    [/newer version of Tino/, '{"format": "tino-backup", "version": 2}'],
+    [/larger than 20 MB/, ' '.repeat(MAX_BACKUP_BYTES + 1)],
+    [
+      /^Device 1 in the file refers to a room/,
+      formatBackup({ ...backup, home: { ...savedHome, rooms: [] } }),
+    ],
+  ])('explains a refusal: %s', async (expectedMessage, text) => {
+    const { phone } = await renderWithPickedFile(text);
+
+    expect(phone.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+});
+
+describe('restoring', () => {
+  it('replaces the home', async () => {
+    const app = await renderWithPickedFile(formatBackup(backup));
+
+    await pressButton(app, 'Restore');
+
+    expect(app.getHome()).toEqual(savedHome);
+    expect(app.phone.getByText('Backup restored')).toBeOnTheScreen();
+  });
+
+  it('syncs the home to the watch', async () => {
+    const app = await renderWithPickedFile(formatBackup(backup));
+
+    await pressButton(app, 'Restore');
+    await app.advanceTime(1_000);
+
+    expect(app.watchRuntime.snapshotStore.getState().snapshot?.home).toEqual(savedHome);
+  });
+
+  it('keeps the current home when storage fails', async () => {
+    const app = await renderWithPickedFile(formatBackup(backup));
+    jest.spyOn(app.phoneServices.storage, 'setString').mockImplementation(() => {
+      throw new Error('storage is full');
+    });
+
+    await pressButton(app, 'Restore');
+
+    expect(app.getHome()).toEqual(currentHome);
+    expect(app.phone.getByText('Nothing was restored')).toBeOnTheScreen();
+  });
+
+  it('unlinks the devices of a demo backup outside demo mode', async () => {
+    const app = await renderWithPickedFile(formatBackup({ ...backup, demoMode: true }));
+
+    await pressButton(app, 'Restore');
+
+    expect(app.getHome().devices).toEqual([{ ...deskLamp, entityId: null }]);
+  });
+
+  it('simulates the restored devices in demo mode', async () => {
+    const app = await renderWithPickedFile(formatBackup(backup), { mode: 'demo' });
+
+    await pressButton(app, 'Restore');
+
+    expect(app.phoneRuntime.entityStore.getState().entitiesById.has('light.desk_lamp')).toBe(true);
+  });
+});

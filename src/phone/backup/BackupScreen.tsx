@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EditorScreen } from '../../components/EditorScreen';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
+import { resetToRooms } from '../shell/resetToRooms';
+import { HomeCounts } from './HomeCounts';
+import { RestoreFailureNotice } from './RestoreFailureNotice';
+import { RestoreSheet } from './RestoreSheet';
+import { shareBackup } from './shareBackup';
+import { useRestore } from './useRestore';
+
+export function BackupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const runtime = usePhoneRuntime();
+  const home = useHomeStore((state) => state.home);
+  const { state: restoreState, pickBackup, applyBackup, cancelRestore } = useRestore();
+  const [shareStatus, setShareStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
+  const hasRecords = Object.values(home).some((records) => records.length > 0);
+
+  async function saveBackup(): Promise<void> {
+    setShareStatus('sharing');
+    const result = await shareBackup(runtime);
+    setShareStatus(result.ok ? 'idle' : 'failed');
+  }
+
+  if (restoreState.phase === 'restored') {
+    return (
+      <EditorScreen
+        title={t('backup.title')}
+        footer={
+          <Button label={t('backup.restore.goToRooms')} size="large" onPress={resetToRooms} />
+        }
+      >
+        <EmptyState
+          icon="checkmark"
+          tone="success"
+          title={t('backup.restore.doneTitle')}
+          message={t('backup.restore.doneMessage')}
+        />
+        <HomeCounts home={home} />
+      </EditorScreen>
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={t('backup.title')}
+      footer={
+        restoreState.phase === 'failed' && <RestoreFailureNotice failure={restoreState.failure} />
+      }
+    >
+      {hasRecords ? (
+        <>
+          <SectionHeader title={t('backup.save.heading')} />
+          <HomeCounts home={home} />
+          <Text variant="label" tone="muted" className="py-1">
+            {t('backup.save.description')}
+          </Text>
+          <Button
+            label={t('backup.save.action')}
+            icon="share-outline"
+            isLoading={shareStatus === 'sharing'}
+            onPress={saveBackup}
+          />
+          {shareStatus === 'failed' && <Notice tone="error" message={t('backup.save.failed')} />}
+
+          <SectionHeader title={t('backup.restore.heading')} />
+          <Text variant="label" tone="muted" className="pb-1">
+            {t('backup.restore.description')}
+          </Text>
+          <Button
+            label={t('backup.restore.chooseFile')}
+            icon="folder-open-outline"
+            variant="secondary"
+            isLoading={restoreState.phase === 'reading'}
+            onPress={pickBackup}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon="archive-outline"
+          title={t('backup.restore.emptyHomeTitle')}
+          message={t('backup.restore.description')}
+          action={{
+            label: t('backup.restore.chooseFile'),
+            isLoading: restoreState.phase === 'reading',
+            onPress: pickBackup,
+          }}
+        />
+      )}
+      {restoreState.phase === 'preview' && (
+        <RestoreSheet
+          backup={restoreState.backup}
+          hasExistingRecords={hasRecords}
+          onRestore={() => applyBackup(restoreState.backup)}
+          onClose={cancelRestore}
+        />
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import type { Backup } from '../../core/backup/backup';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { BackupRoomList } from './BackupRoomList';
+import { HomeCounts } from './HomeCounts';
+
+interface RestoreSheetProps {
+  backup: Backup;
+  /** Whether the phone has records that restoring would replace. */
+  hasExistingRecords: boolean;
+  onRestore: () => void;
+  onClose: () => void;
+}
+
+/** Previews a backup. It is open while mounted. */
+export function RestoreSheet({
+  backup,
+  hasExistingRecords,
+  onRestore,
+  onClose,
+}: RestoreSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
+  const { createdAt, home } = backup;
+
+  return (
+    <Sheet
+      isOpen
+      title={t('backup.preview.title')}
+      subtitle={t('backup.preview.createdAt', {
+        date: formatDate(createdAt),
+        time: formatTime(createdAt),
+      })}
+      onClose={onClose}
+      footer={
+        <>
+          {hasExistingRecords && <Notice tone="warning" message={t('backup.preview.replaces')} />}
+          <Button label={t('backup.preview.confirm')} size="large" onPress={onRestore} />
+        </>
+      }
+    >
+      {backup.demoMode !== isDemoMode && (
+        <Notice message={t(isDemoMode ? 'backup.preview.intoDemo' : 'backup.preview.fromDemo')} />
+      )}
+      <HomeCounts home={home} />
+      <BackupRoomList home={home} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+
+import { listCatalogActions, listDomainActions } from '../../core/actions/actionCatalog';
+import type { CatalogAction } from '../../core/actions/catalog/catalogAction';
+import { summarizeEntity } from '../../core/actions/summarizeEntity';
+import { DEMO_TEMPERATURE_UNIT } from '../../core/demo/demoTemperatureUnit';
+import { findRequiredEntityDomain } from '../../core/hub/entityLinks';
+import type { EntitySummary } from '../../core/model/actionOutcome';
+import type { Device } from '../../core/model/device';
+import {
+  useEntityStore,
+  useHomeStore,
+  useHubStore,
+  useSettingsStore,
+} from '../runtime/PhoneRuntimeContext';
+
+export type EntityProblem = 'unlinked' | 'missing' | 'unreachable' | 'unauthorized' | 'noHub';
+
+interface DeviceEntity {
+  summary: EntitySummary | null;
+  problem: EntityProblem | null;
+  /** The actions that the entity supports, or all of its domain while the entity is unknown. */
+  catalogActions: CatalogAction[];
+}
+
+export function useDeviceEntity(device: Device): DeviceEntity {
+  const { status, errorCode, entitiesById, loadEntities } = useEntityStore((state) => state);
+  const { connection, needsToken } = useHubStore((state) => state);
+  const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
+  const entityDomain = useHomeStore((state) => findRequiredEntityDomain(state.home, device));
+  const entity = device.entityId === null ? undefined : entitiesById.get(device.entityId);
+  const unit = connection && !isDemoMode ? connection.temperatureUnit : DEMO_TEMPERATURE_UNIT;
+
+  // A list that loaded earlier has an old state, and a media player's features change with it.
+  useEffect(() => {
+    if (!needsToken) void loadEntities();
+  }, [loadEntities, needsToken, connection?.id]);
+
+  function findProblem(): EntityProblem | null {
+    if (device.entityId === null) return 'unlinked';
+    if (needsToken && !isDemoMode) return 'unauthorized';
+    if (status === 'failed') return errorCode === 'no_hub' ? 'noHub' : 'unreachable';
+    if (status !== 'ready' || entity) return null;
+    return isDemoMode ? 'unlinked' : 'missing';
+  }
+
+  return {
+    summary: entity ? summarizeEntity(entity, unit) : null,
+    problem: findProblem(),
+    catalogActions: entity
+      ? listCatalogActions(entity, unit)
+      : listDomainActions(entityDomain ?? '', unit),
+  };
+}
