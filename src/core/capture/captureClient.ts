@@ -33,7 +33,7 @@ export const INITIAL_CAPTURE_CLIENT_STATE: CaptureClientState = {
   location: null,
 };
 
-export interface CaptureClientContext extends RecordContext {
+interface CaptureClientContext extends RecordContext {
   messenger: Messenger;
   watchLink: WatchLink;
 }
@@ -70,6 +70,7 @@ export function startCaptureClient(
   let state = INITIAL_CAPTURE_CLIENT_STATE;
   let receivedSequenceNumber = 0;
   let lastRequestTimeMs = startTimeMs;
+  let lastProgressTimeMs = startTimeMs;
   let isEnded = false;
 
   function sendRequest(): void {
@@ -91,6 +92,7 @@ export function startCaptureClient(
   }
 
   function restartProgressTimer(): void {
+    lastProgressTimeMs = clock.getTimeMs();
     progressTimer.start(() => setStatus('timed_out'), CAPTURE_TIMEOUT_MS);
   }
 
@@ -127,6 +129,7 @@ export function startCaptureClient(
     receivedSequenceNumber = report.sequenceNumber;
     waitForReport();
     // Timers stop while the phone's screen is off, but messages still arrive.
+    if (clock.getTimeMs() - lastProgressTimeMs > CAPTURE_TIMEOUT_MS) return setStatus('timed_out');
     if (clock.getTimeMs() - lastRequestTimeMs > HEARTBEAT_INTERVAL_MS) sendRequest();
 
     if (direction) listener.onDirection?.(direction);

@@ -4,6 +4,7 @@ import { REJECTION_REASONS } from '../gestures/pipelineTypes';
 import { idSchema } from '../model/fields';
 import { GESTURE_KINDS } from '../model/trigger';
 import { directionSchema } from '../model/zone';
+import { trainingSampleSchema } from '../training/trainingSample';
 
 /*
  * A capture session carries state instead of commands, so any message can be lost, repeated or
@@ -42,6 +43,7 @@ export type PracticeAttempt = z.infer<typeof practiceAttemptSchema>;
 
 const captureEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('direction'), direction: directionSchema }),
+  z.object({ type: z.literal('sample'), sample: trainingSampleSchema }),
   z.object({ type: z.literal('attempt'), attempt: practiceAttemptSchema }),
 ]);
 

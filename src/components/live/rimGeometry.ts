@@ -1,0 +1,21 @@
+import { DEGREES_PER_RADIAN } from '../../core/pointing/angles';
+
+/** A round face is drawn in a square of this many units, and scaled to its size on screen. */
+export const FACE_UNITS = 200;
+export const FACE_CENTER = FACE_UNITS / 2;
+export const RIM_RADIUS = 94;
+
+function formatRimPoint(angleDeg: number): string {
+  const angleRad = angleDeg / DEGREES_PER_RADIAN;
+  const x = FACE_CENTER + RIM_RADIUS * Math.sin(angleRad);
+  const y = FACE_CENTER - RIM_RADIUS * Math.cos(angleRad);
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
+}
+
+/** Returns SVG path data for an arc of the rim. Angles are clockwise from 12 o'clock. */
+export function createRimArcPath(startDeg: number, sweepDeg: number): string {
+  // Two halves, because one SVG arc cannot describe a full circle.
+  const arcCommand = `A${RIM_RADIUS} ${RIM_RADIUS} 0 0 1 `;
+  const points = [0, 0.5, 1].map((share) => formatRimPoint(startDeg + share * sweepDeg));
+  return `M${points.join(arcCommand)}`;
+}
