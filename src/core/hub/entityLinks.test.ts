@@ -93,14 +93,17 @@ describe('relinkDevices', () => {
 
   it('restores the home that clearEntityLinks changed', () => {
     const unlinkedHome = clearEntityLinks(home);
+    const proposals = listRelinkProposals(unlinkedHome, [lampEntity]);
 
-    const result = relinkDevices(unlinkedHome, listRelinkProposals(unlinkedHome, [lampEntity]));
+    const result = relinkDevices(unlinkedHome, proposals, { isDemo: false });
 
     expect(result).toEqual(home);
   });
 
   it('keeps the zone and mappings of a device whose entity was renamed', () => {
-    const result = relinkDevices(home, [{ device: lamp, entity: renamedEntity }]);
+    const result = relinkDevices(home, [{ device: lamp, entity: renamedEntity }], {
+      isDemo: false,
+    });
 
     expect(result).toEqual({
       ...home,

@@ -6,6 +6,10 @@ import type { HubEntity } from './hubEntity';
 import { normalizeSearchText } from './normalizeSearchText';
 import { truncateName } from './truncateName';
 
+interface LinkOptions {
+  isDemo: boolean;
+}
+
 export interface RelinkProposal {
   device: Device;
   /** Null when the hub has no single match for device. */
@@ -16,7 +20,7 @@ export interface RelinkProposal {
 export function linkDeviceToEntity(
   device: Device,
   entity: HubEntity,
-  { isDemo }: { isDemo: boolean },
+  { isDemo }: LinkOptions,
 ): Device {
   const { entityId } = entity;
   const isKnownEntity = entityId === device.entityId || entityId === device.lastHubEntityId;
@@ -81,14 +85,14 @@ export function listRelinkProposals(home: Home, entities: HubEntity[]): RelinkPr
     });
 }
 
-/** Links each device of proposals to its entity on a real hub. Zones and mappings are kept. */
-export function relinkDevices(home: Home, proposals: RelinkProposal[]): Home {
+/** Links each device of proposals to its entity. Zones and mappings are kept. */
+export function relinkDevices(home: Home, proposals: RelinkProposal[], options: LinkOptions): Home {
   const entitiesByDeviceId = new Map(proposals.map(({ device, entity }) => [device.id, entity]));
   return {
     ...home,
     devices: home.devices.map((device) => {
       const entity = entitiesByDeviceId.get(device.id);
-      return entity ? linkDeviceToEntity(device, entity, { isDemo: false }) : device;
+      return entity ? linkDeviceToEntity(device, entity, options) : device;
     }),
   };
 }

@@ -1,3 +1,52 @@
 import type { demo as english } from '../en/demo';
 
-export const demo: typeof english = {};
+export const demo: typeof english = {
+  title: 'Dispositivos de la demo',
+  subtitle: 'Simulados en este teléfono',
+  add: 'Añadir dispositivo de demo',
+  addConfirm: 'Añadir',
+  loadSampleHome: 'Cargar una casa de ejemplo',
+  empty: {
+    title: 'La demo aún no tiene dispositivos',
+    message: 'Invéntate una lámpara, un televisor o un termostato y ponle el nombre que quieras.',
+  },
+  kindLabel: 'Tipo',
+  kinds: {
+    light: 'Lámpara',
+    television: 'Televisor',
+    speaker: 'Altavoz',
+    thermostat: 'Termostato',
+    switch: 'Enchufe',
+    fan: 'Ventilador',
+    blind: 'Persiana',
+    garage_door: 'Portón',
+    lock: 'Cerradura',
+    scene: 'Escena',
+    script: 'Script',
+    button: 'Botón',
+  },
+  nameErrors: {
+    name_empty: 'Escribe un nombre.',
+    name_too_long: 'Usa {{maxLength}} caracteres como máximo.',
+  },
+  deletion: {
+    title: '¿Eliminar {{name}}?',
+    message: 'Desaparece del hub simulado. Si un dispositivo lo usa, necesitará otra entidad.',
+    confirm: 'Eliminar de la demo',
+  },
+  sampleHome: {
+    livingRoom: 'Salón',
+    kitchen: 'Cocina',
+    bedroom: 'Dormitorio',
+    floorLamp: 'Lámpara de pie',
+    television: 'Televisor',
+    thermostat: 'Termostato',
+    blind: 'Persiana',
+    counterLights: 'Luces de la encimera',
+    coffeeMaker: 'Cafetera',
+    backDoor: 'Puerta trasera',
+    bedsideLamp: 'Lámpara de noche',
+    fan: 'Ventilador',
+    speaker: 'Altavoz',
+  },
+};

@@ -1,3 +1,132 @@
 import type { hub as english } from '../en/hub';
 
-export const hub: typeof english = {};
+export const hub: typeof english = {
+  connection: {
+    title: 'Conecta tu hub',
+    editTitle: 'Hub',
+    stepLabel: 'Hub',
+    description: 'Tino habla directamente con tu Home Assistant, sin cuentas de por medio.',
+    hubName: 'Home Assistant',
+    lastChecked: 'Comprobado {{time}}',
+    demoNotice:
+      'Si la prueba sale bien, la demo termina. Tus habitaciones y dispositivos se conservan.',
+  },
+  address: {
+    label: 'Dirección del hub',
+    placeholder: '192.168.1.20:8123',
+    hint: 'La dirección con la que abres Home Assistant.',
+    localNameHint: 'Algunos relojes no encuentran los nombres .local. Una IP es más fiable.',
+    errors: {
+      empty: 'Escribe la dirección de tu hub.',
+      invalid: 'Eso no es una dirección. Prueba con una como 192.168.1.20:8123.',
+      unsupported_scheme: 'La dirección debe empezar por http:// o https://.',
+      has_credentials: 'Quita el usuario y la contraseña. Tino usa el token.',
+    },
+  },
+  token: {
+    label: 'Token de acceso',
+    placeholder: 'Token de larga duración',
+    savedPlaceholder: '••••••••••••••••',
+    paste: 'Pegar',
+    hint: 'Se guarda cifrado en tu teléfono y tu reloj.',
+    savedHint: 'Guardado y cifrado. Escribe otro para sustituirlo.',
+    errors: {
+      empty: 'Escribe un token de acceso.',
+      invalid: 'Eso no es un token. Cópialo otra vez de Home Assistant.',
+      address_changed: 'La dirección ha cambiado: escribe el token otra vez.',
+      clipboard_empty: 'No hay nada que pegar. Copia antes el token.',
+    },
+  },
+  tokenSteps: {
+    title: 'Cómo crear un token',
+    openProfile: 'En Home Assistant, abre tu perfil y luego la pestaña Seguridad.',
+    createToken: 'En Tokens de acceso de larga duración, elige Crear token.',
+    copyToken: 'Llámalo Tino, cópialo y pégalo aquí.',
+    openHub: 'Abrir Home Assistant',
+  },
+  outcomes: {
+    ok: 'Correcto',
+    unauthorized: 'No autorizado',
+    unreachable: 'Inaccesible',
+    not_saved: 'Sin guardar',
+  },
+  advice: {
+    ok: 'Tu hub ha respondido y la conexión está guardada.',
+    unauthorized: 'El hub ha rechazado este token. Crea otro y pégalo completo.',
+    forbidden: 'El hub ha bloqueado este teléfono. Quítalo de ip_bans.yaml y reinicia el hub.',
+    unreachable: 'Revisa la dirección y el puerto, y que el teléfono esté en la red del hub.',
+    unreachable_local_name: 'Este nombre .local no responde. Prueba con la IP del hub.',
+    unreachable_default_port: 'No hay respuesta. Muchos hubs necesitan :8123 tras la dirección.',
+    unreachable_https: 'Revisa la dirección y su certificado. Si el hub no tiene, usa http://.',
+    unexpected_response:
+      'Ha respondido otra página, quizá de inicio de sesión. Usa una dirección directa al hub.',
+    bad_request: 'El hub no confía en tu proxy. Añádelo a trusted_proxies en Home Assistant.',
+    not_found: 'Responde un servidor, pero no es Home Assistant. Revisa la dirección y el puerto.',
+    redirected: 'Esta dirección redirige. Escribe la que acaba mostrando tu navegador.',
+    bad_gateway: 'Tu proxy no llega a Home Assistant. Comprueba que el hub esté en marcha.',
+    server_error: 'El hub ha dado un error. Revisa su registro e inténtalo de nuevo.',
+    too_many_entities:
+      'Este hub tiene más de {{maxEntityCount, number}} entidades, el límite de Tino.',
+    storage_failed: 'El hub responde, pero el teléfono no ha podido guardar la conexión.',
+  },
+  checkToken: {
+    title: 'Revisa el token',
+    message: 'Tu token ya no funciona, así que los gestos no llegan al hub.',
+    action: 'Cambiar el token',
+  },
+  noHub: {
+    title: 'Ningún hub conectado',
+    message: 'Conecta tu Home Assistant para controlar tus dispositivos.',
+    action: 'Conectar hub',
+  },
+  entities: {
+    loading: 'Pidiendo los dispositivos a tu hub…',
+    unreachable: 'Hub inaccesible',
+    tooMany: 'Demasiadas entidades',
+    editConnection: 'Editar la conexión',
+    search: 'Buscar dispositivos',
+    domains: {
+      light: 'Luces',
+      media_player: 'Reproductores',
+      climate: 'Climatización',
+      switch: 'Interruptores',
+      other: 'Otros',
+    },
+    showSecondary_one: 'Mostrar {{count, number}} entidad de solo lectura',
+    showSecondary_other: 'Mostrar {{count, number}} entidades de solo lectura',
+    hideSecondary: 'Ocultar las entidades de solo lectura',
+    empty: {
+      title: 'No hay nada que elegir',
+      message: 'Añade dispositivos en Home Assistant y vuelve a intentarlo.',
+    },
+    noMatch: { title: 'Sin resultados', message: 'Prueba con otro nombre, área o ID de entidad.' },
+  },
+  picker: {
+    title: 'Elige una entidad',
+    sameDomain: 'Del mismo tipo, para que sus acciones sigan funcionando',
+  },
+  relink: {
+    title: 'Volver a vincular',
+    pending_one: '{{count, number}} dispositivo sin vincular',
+    pending_other: '{{count, number}} dispositivos sin vincular',
+    explanation: 'Al vincular se conservan las habitaciones, las direcciones y las acciones.',
+    matched: 'Coincidencias',
+    unmatched: 'Sin coincidencia',
+    chooseEntity: 'Elige una entidad',
+    entityMissing: '{{entityId}} no está en el hub',
+    apply_one: 'Vincular {{count, number}} dispositivo',
+    apply_other: 'Vincular {{count, number}} dispositivos',
+    applied_one: '{{count, number}} dispositivo vinculado',
+    applied_other: '{{count, number}} dispositivos vinculados',
+    complete: {
+      title: 'Todo está vinculado',
+      message: 'Cada dispositivo tiene su entidad en el hub.',
+    },
+    deletion: {
+      action: 'Eliminar los que no coinciden',
+      title_one: '¿Eliminar {{count, number}} dispositivo?',
+      title_other: '¿Eliminar {{count, number}} dispositivos?',
+      message: 'También se eliminan sus direcciones y acciones. En tu hub no cambia nada.',
+    },
+  },
+};

@@ -1,0 +1,1 @@
+export { HubConnectionScreen as default } from '../phone/hub/HubConnectionScreen';

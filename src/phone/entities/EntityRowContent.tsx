@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DeviceIcon } from '../../components/DeviceIcon';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { summarizeEntity } from '../../core/actions/summarizeEntity';
+import type { HubEntity } from '../../core/hub/hubEntity';
+import { useActionText } from '../../i18n/useActionText';
+import type { Tone } from '../../theme/tokens';
+import { useTemperatureUnit } from './useTemperatureUnit';
+
+const ACTIVE_STATES = ['on', 'playing', 'open', 'heat', 'cool', 'heat_cool', 'auto'];
+
+function getStateTone(state: string): Tone {
+  if (state === 'unavailable') return 'warning';
+  return ACTIVE_STATES.includes(state) ? 'primary' : 'muted';
+}
+
+interface EntityRowContentProps {
+  entity: HubEntity;
+  areaName?: string;
+}
+
+/** The icon, name, state and ID of an entity. The parent is a `flex-row` with a gap. */
+export function EntityRowContent({ entity, areaName }: EntityRowContentProps): ReactElement {
+  const { formatEntitySummary } = useActionText();
+  const temperatureUnit = useTemperatureUnit();
+  const stateTone = getStateTone(entity.state);
+  const isActive = ACTIVE_STATES.includes(entity.state);
+
+  return (
+    <>
+      <IconTile
+        icon={<DeviceIcon entityId={entity.entityId} tone={stateTone} isFilled={isActive} />}
+      />
+      <View className="flex-1">
+        <Text font="medium" numberOfLines={2}>
+          {entity.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone={stateTone}>
+            {formatEntitySummary(summarizeEntity(entity, temperatureUnit))}
+          </Text>
+          {areaName ? ` · ${areaName}` : null}
+        </Text>
+        <Text variant="footnote" font="mono" tone="subtle" numberOfLines={1} ellipsizeMode="middle">
+          {entity.entityId}
+        </Text>
+      </View>
+    </>
+  );
+}
