@@ -8,7 +8,7 @@ import {
 } from '../../../test/factories';
 import { ZONE_COLOR_COUNT } from '../model/device';
 import { DEFAULT_ZONE } from '../model/zone';
-import { addDevice, deleteDevice, moveDevice } from './deviceEdits';
+import { addDevice, deleteDevice, moveDevice, renameDevice } from './deviceEdits';
 
 const lamp = createDevice({ colorIndex: 3 });
 const home = createHome({
@@ -25,6 +25,24 @@ describe('addDevice', () => {
     const { devices } = newDevices.reduce(addDevice, createHome());
 
     expect(new Set(devices.map((device) => device.colorIndex)).size).toBe(ZONE_COLOR_COUNT);
+  });
+});
+
+describe('renameDevice', () => {
+  const rooms = [createRoom({ referenceHeadingDeg: 90, referenceName: lamp.name })];
+
+  it('renames the reference that names the device', () => {
+    const renamedHome = renameDevice({ ...home, rooms }, lamp.id, 'Reading lamp');
+
+    expect(renamedHome.rooms[0]?.referenceName).toBe('Reading lamp');
+  });
+
+  it('keeps a reference that can name another device', () => {
+    const devices = [lamp, createDevice({ name: lamp.name })];
+
+    const renamedHome = renameDevice({ ...home, rooms, devices }, lamp.id, 'Reading lamp');
+
+    expect(renamedHome.rooms).toEqual(rooms);
   });
 });
 

@@ -1,6 +1,8 @@
 import type { Device } from '../model/device';
+import type { RecordContext } from '../model/fields';
 import type { Home } from '../model/home';
-import type { Position } from '../model/room';
+import type { Position, Room } from '../model/room';
+import { DEFAULT_ZONE } from '../model/zone';
 import { selectColorIndex } from './deviceColors';
 
 /** The fields that change without an effect on other records. */
@@ -19,6 +21,27 @@ function assignRoom(home: Home, device: Device, roomId: string | null): Device {
   return { ...device, roomId, colorIndex: selectColorIndex(roomDevices, device.colorIndex) };
 }
 
+/** Returns a device without an entity or a direction. */
+export function createEmptyDevice(
+  roomId: string | null,
+  name: string,
+  context: RecordContext,
+): Device {
+  return {
+    ...DEFAULT_ZONE,
+    id: context.createId(),
+    roomId,
+    name,
+    entityId: null,
+    lastHubEntityId: null,
+    domain: 'other',
+    deviceClass: null,
+    enabled: true,
+    requiresHold: false,
+    colorIndex: 0,
+  };
+}
+
 export function addDevice(home: Home, device: Device): Home {
   return { ...home, devices: [...home.devices, assignRoom(home, device, device.roomId)] };
 }
@@ -28,6 +51,29 @@ export function updateDevice(home: Home, deviceId: string, patch: DevicePatch): 
     ...home,
     devices: home.devices.map((device) =>
       device.id === deviceId ? { ...device, ...patch } : device,
+    ),
+  };
+}
+
+/** Also renames the references that name the device, unless its room has two of that name. */
+export function renameDevice(home: Home, deviceId: string, name: string): Home {
+  const device = home.devices.find(({ id }) => id === deviceId);
+  if (!device) return home;
+  const { roomId, name: previousName } = device;
+  const renamedHome = updateDevice(home, deviceId, { name });
+  const isNameShared = home.devices.some(
+    (other) => other !== device && other.roomId === roomId && other.name === previousName,
+  );
+  if (isNameShared) return renamedHome;
+
+  function renameReference<Owner extends Room | Position>(owner: Owner): Owner {
+    return owner.referenceName === previousName ? { ...owner, referenceName: name } : owner;
+  }
+  return {
+    ...renamedHome,
+    rooms: home.rooms.map((room) => (room.id === roomId ? renameReference(room) : room)),
+    positions: home.positions.map((position) =>
+      position.roomId === roomId ? renameReference(position) : position,
     ),
   };
 }

@@ -8,7 +8,7 @@ import {
   createRoom,
 } from '../../../test/factories';
 import { homeSchema, type Home } from '../model/home';
-import { applyGuidedDirection } from './applyGuidedDirection';
+import { applyGuidedDirection } from './guidedDirections';
 import { deleteDevice, moveDevice } from './deviceEdits';
 import { fitRoomZones } from './fitZones';
 import { deletePosition, setZone } from './positionEdits';

@@ -32,6 +32,15 @@ describe('centerZone', () => {
 
     expect(zone).toMatchObject({ pitchMinDeg: -30, pitchMaxDeg: 30 });
   });
+
+  it.each([
+    [80, true],
+    [10, false],
+  ])('sets isOverhead of an overhead zone captured at pitch %d to %s', (pitchDeg, expected) => {
+    const overheadZone = setOverhead(DEFAULT_ZONE, true);
+
+    expect(centerZone(overheadZone, { headingDeg: 0, pitchDeg }).isOverhead).toBe(expected);
+  });
 });
 
 describe('isOverheadDirection', () => {

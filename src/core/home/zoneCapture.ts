@@ -22,18 +22,6 @@ function getBandHeightDeg({ pitchMinDeg, pitchMaxDeg }: Zone): number {
   return isClamped ? Math.max(heightDeg, DEFAULT_BAND_HEIGHT_DEG) : heightDeg;
 }
 
-/** Returns a zone of the same size as zone, centered on direction and clamped to ±90° of pitch. */
-export function centerZone(zone: Zone, { headingDeg, pitchDeg }: Direction): Zone {
-  const halfHeightDeg = Math.ceil(getBandHeightDeg(zone) / 2);
-  return {
-    bearingDeg: roundBearingDeg(headingDeg),
-    zoneWidthDeg: zone.zoneWidthDeg,
-    pitchMinDeg: Math.max(-MAX_PITCH_DEG, Math.round(pitchDeg) - halfHeightDeg),
-    pitchMaxDeg: Math.min(MAX_PITCH_DEG, Math.round(pitchDeg) + halfHeightDeg),
-    isOverhead: false,
-  };
-}
-
 /** Switches zone to or from overhead, with that kind's default pitch band. bearingDeg is kept. */
 export function setOverhead(zone: Zone, isOverhead: boolean): Zone {
   return {
@@ -42,5 +30,25 @@ export function setOverhead(zone: Zone, isOverhead: boolean): Zone {
     pitchMinDeg: isOverhead ? OVERHEAD_MIN_PITCH_DEG : DEFAULT_ZONE.pitchMinDeg,
     pitchMaxDeg: isOverhead ? MAX_PITCH_DEG : DEFAULT_ZONE.pitchMaxDeg,
     isOverhead,
+  };
+}
+
+/**
+ * Returns a zone of the same size as zone, centered on direction and clamped to ±90° of pitch.
+ * An overhead zone stays overhead only when direction is overhead too.
+ */
+export function centerZone(zone: Zone, direction: Direction): Zone {
+  const bearingDeg = roundBearingDeg(direction.headingDeg);
+  if (zone.isOverhead && isOverheadDirection(direction)) {
+    return setOverhead({ ...zone, bearingDeg }, true);
+  }
+  const pitchDeg = Math.round(direction.pitchDeg);
+  const halfHeightDeg = Math.ceil(getBandHeightDeg(zone) / 2);
+  return {
+    bearingDeg,
+    zoneWidthDeg: zone.zoneWidthDeg,
+    pitchMinDeg: Math.max(-MAX_PITCH_DEG, pitchDeg - halfHeightDeg),
+    pitchMaxDeg: Math.min(MAX_PITCH_DEG, pitchDeg + halfHeightDeg),
+    isOverhead: false,
   };
 }

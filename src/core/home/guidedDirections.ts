@@ -1,13 +1,24 @@
+import type { Device } from '../model/device';
 import type { Home } from '../model/home';
 import { listRoomDevices } from '../model/homeQueries';
-import type { Direction } from '../model/zone';
+import { hasDirection, type Direction } from '../model/zone';
 import { roundBearingDeg } from '../pointing/angles';
 import { getReference, setReference, setZone, type RoomLocation } from './positionEdits';
 import { centerZone, isOverheadDirection } from './zoneCapture';
 
+export function needsDirection(device: Device): boolean {
+  return device.enabled && !hasDirection(device);
+}
+
+/** Returns the roomDevices that need a direction or, when none does, all the enabled ones. */
+export function listGuidedDevices(roomDevices: readonly Device[]): Device[] {
+  const pendingDevices = roomDevices.filter(needsDirection);
+  return pendingDevices.length > 0 ? pendingDevices : roomDevices.filter(({ enabled }) => enabled);
+}
+
 /**
  * Centers the device's zone on direction. The device also becomes the reference of location when
- * there is none, or when it was the reference before. An overhead heading is too unreliable for that.
+ * there is none, or when it was the reference before, unless direction is overhead.
  */
 export function applyGuidedDirection(
   home: Home,

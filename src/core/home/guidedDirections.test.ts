@@ -1,5 +1,5 @@
 import { createDevice, createHome, createRoom, ROOM_ID } from '../../../test/factories';
-import { applyGuidedDirection } from './applyGuidedDirection';
+import { applyGuidedDirection, listGuidedDevices } from './guidedDirections';
 import { getReference, type Reference } from './positionEdits';
 
 const lamp = createDevice({ name: 'Floor lamp', bearingDeg: null });
@@ -33,5 +33,18 @@ describe('applyGuidedDirection', () => {
 
   it('does not use an overhead direction as the reference', () => {
     expect(getReferenceAfterCapture({}, 75).referenceHeadingDeg).toBeNull();
+  });
+});
+
+describe('listGuidedDevices', () => {
+  const television = createDevice({ bearingDeg: 200 });
+  const disabledDevice = createDevice({ bearingDeg: null, enabled: false });
+
+  it('lists only the devices that need a direction', () => {
+    expect(listGuidedDevices([television, lamp, disabledDevice])).toEqual([lamp]);
+  });
+
+  it('lists every enabled device when none needs a direction', () => {
+    expect(listGuidedDevices([television, disabledDevice])).toEqual([television]);
   });
 });

@@ -1,0 +1,1 @@
+export { UnassignedScreen as default } from '../phone/rooms/UnassignedScreen';

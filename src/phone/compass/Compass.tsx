@@ -1,0 +1,71 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import type { Device } from '../../core/model/device';
+import { CompassCanvas } from './CompassCanvas';
+import { getCompassLayout } from './compassGeometry';
+import { CompassLetters } from './CompassLetters';
+import { CompassNodes, type CompassEditingProps } from './CompassNodes';
+import { CompassReadout } from './CompassReadout';
+import type { ZoneDrag } from './zoneDrag';
+
+const DEFAULT_MAX_SIZE = 312;
+
+interface CompassProps extends CompassEditingProps {
+  /** The devices of one room. A node's number is its index plus one. */
+  devices: readonly Device[];
+  selectedDeviceId?: string | null;
+  referenceHeadingDeg?: number | null;
+  /** The watch's heading; null while it is unknown. */
+  liveHeadingDeg?: SharedValue<number | null>;
+  /** The compass is a square as wide as its parent, up to maxSize. */
+  maxSize?: number;
+}
+
+/** A room seen from above, with north at the top and the user in the center. */
+export function Compass({
+  devices,
+  selectedDeviceId = null,
+  referenceHeadingDeg = null,
+  liveHeadingDeg,
+  maxSize = DEFAULT_MAX_SIZE,
+  onZoneChange,
+  onSelectDevice,
+}: CompassProps): ReactElement {
+  const { t } = useTranslation();
+  const [parentWidth, setParentWidth] = useState(0);
+  const drag = useSharedValue<ZoneDrag | null>(null);
+  // parentWidth is 0 before the first layout and while the screen is hidden.
+  const layout = getCompassLayout(Math.min(parentWidth || maxSize, maxSize));
+  const zoneProps = { devices, selectedDeviceId, layout, drag };
+
+  // Clearing drag on release instead would show the old zone until this commit.
+  useEffect(() => drag.set(null), [devices, drag]);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('directions.compass.label')}
+      onLayout={({ nativeEvent }) => setParentWidth(nativeEvent.layout.width)}
+      className="select-none items-center justify-center self-stretch"
+    >
+      <CompassCanvas
+        {...zoneProps}
+        referenceHeadingDeg={referenceHeadingDeg}
+        liveHeadingDeg={liveHeadingDeg}
+      />
+      <CompassLetters layout={layout} />
+      <View className="absolute">
+        <CompassReadout
+          selectedZone={devices.find(({ id }) => id === selectedDeviceId)}
+          liveHeadingDeg={liveHeadingDeg}
+          drag={drag}
+        />
+      </View>
+      <CompassNodes {...zoneProps} onZoneChange={onZoneChange} onSelectDevice={onSelectDevice} />
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { parseName } from '../../core/home/names';
+import type { Device } from '../../core/model/device';
+import type { Home } from '../../core/model/home';
+import type { Zone } from '../../core/model/zone';
+
+type DeviceField = 'entity' | 'name' | 'pitchBand';
+
+/** The sliders keep each field in range, but move the two ends of the band independently. */
+export function hasValidPitchBand({ pitchMinDeg, pitchMaxDeg }: Zone): boolean {
+  return pitchMinDeg < pitchMaxDeg;
+}
+
+/** An existing device may lack an entity, because leaving demo mode unlinks it. */
+export function findInvalidField(home: Home, device: Device, isNew: boolean): DeviceField | null {
+  if (isNew && device.entityId === null) return 'entity';
+  if (!parseName(device.name).ok) return 'name';
+  const positionZones = home.positions.flatMap(
+    ({ zonesByDeviceId }) => zonesByDeviceId[device.id] ?? [],
+  );
+  return [device, ...positionZones].every(hasValidPitchBand) ? null : 'pitchBand';
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '../../components/Dialog';
+import { parseName } from '../../core/home/names';
+import { NameField } from '../homeDraft/NameField';
+
+interface PositionNameDialogProps {
+  title: string;
+  initialName?: string;
+  onSubmit: (name: string) => void;
+  onCancel: () => void;
+}
+
+/** Open while mounted. */
+export function PositionNameDialog({
+  title,
+  initialName = '',
+  onSubmit,
+  onCancel,
+}: PositionNameDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialName);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  function submitName(): void {
+    setHasSubmitted(true);
+    const result = parseName(text);
+    if (result.ok) onSubmit(result.name);
+  }
+
+  return (
+    <Dialog
+      title={title}
+      confirmLabel={t('common.done')}
+      onConfirm={submitName}
+      onCancel={onCancel}
+    >
+      <NameField
+        value={text}
+        placeholder={t('rooms.positions.namePlaceholder')}
+        hint={t('rooms.positions.nameHint')}
+        hasSubmitted={hasSubmitted}
+        autoFocus
+        onChangeText={setText}
+        onSubmitEditing={submitName}
+      />
+    </Dialog>
+  );
+}

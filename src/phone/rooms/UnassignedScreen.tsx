@@ -1,0 +1,124 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DeviceIcon } from '../../components/DeviceIcon';
+import { EditorScreen } from '../../components/EditorScreen';
+import { EmptyState } from '../../components/EmptyState';
+import { navigateBack } from '../../components/navigateBack';
+import { Notice } from '../../components/Notice';
+import { RowContent } from '../../components/RowContent';
+import { moveDevice } from '../../core/home/deviceEdits';
+import type { Device } from '../../core/model/device';
+import { SCREEN_GUTTER } from '../../theme/tokens';
+import { useHomeStore } from '../runtime/PhoneRuntimeContext';
+import { useRetryableWrite } from '../shell/WriteRetryProvider';
+import { RoomPickerSheet } from './RoomPickerSheet';
+
+export function UnassignedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const home = useHomeStore((state) => state.home);
+  const updateHome = useHomeStore((state) => state.updateHome);
+  const runWrite = useRetryableWrite();
+  const [selectedDevice, setSelectedDevice] = useState<Device | null>(null);
+  const devices = home.devices.filter((device) => device.roomId === null);
+
+  function assignRoom(deviceId: string, roomId: string | null): void {
+    void runWrite(() => updateHome((savedHome) => moveDevice(savedHome, deviceId, roomId)));
+  }
+
+  if (devices.length === 0) {
+    return (
+      <EditorScreen title={t('rooms.unassigned.title')}>
+        <EmptyState
+          icon="checkmark"
+          tone="success"
+          title={t('rooms.unassigned.empty.title')}
+          message={t('rooms.unassigned.empty.message')}
+          action={{ label: t('rooms.unassigned.empty.action'), onPress: navigateBack }}
+        />
+      </EditorScreen>
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={t('rooms.unassigned.title')}
+      subtitle={t('rooms.unassigned.summary', { count: devices.length })}
+      isScrollable={false}
+    >
+      <FlashList
+        data={devices}
+        keyExtractor={(device) => device.id}
+        renderItem={({ item }) => (
+          <UnassignedRow
+            device={item}
+            onAssign={home.rooms.length > 0 ? () => setSelectedDevice(item) : undefined}
+          />
+        )}
+        ListHeaderComponent={home.rooms.length === 0 ? AddRoomNotice : null}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER }}
+      />
+      {selectedDevice && (
+        <RoomPickerSheet
+          deviceName={selectedDevice.name}
+          roomId={null}
+          onSelect={(roomId) => assignRoom(selectedDevice.id, roomId)}
+          onClose={() => setSelectedDevice(null)}
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+function AddRoomNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="pb-2">
+      <Notice
+        message={t('rooms.unassigned.needsRoom')}
+        action={{ label: t('rooms.addRoom'), onPress: () => router.push('/rooms/new') }}
+      />
+    </View>
+  );
+}
+
+interface UnassignedRowProps {
+  device: Device;
+  onAssign?: () => void;
+}
+
+function UnassignedRow({ device, onAssign }: UnassignedRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card isPadded={false} className="mb-2 flex-row items-center pr-2.5">
+      <Pressable
+        role="button"
+        aria-label={device.name}
+        onPress={() => router.push(`/devices/${device.id}`)}
+        className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 pr-2 active:opacity-pressed"
+      >
+        <RowContent
+          icon={<DeviceIcon entityId={device.entityId} domain={device.domain} tone="primary" />}
+          title={device.name}
+          caption={device.entityId ?? t('devices.status.noEntity')}
+          captionFont={device.entityId === null ? 'regular' : 'mono'}
+        />
+      </Pressable>
+      {onAssign && (
+        <Button
+          label={t('rooms.unassigned.assign')}
+          aria-label={t('rooms.unassigned.assignDevice', { name: device.name })}
+          variant="accent"
+          size="small"
+          onPress={onAssign}
+        />
+      )}
+    </Card>
+  );
+}
