@@ -38,6 +38,8 @@ export interface LiveController {
   /** Displays trigger without acting on it: a snap is displayed before its action is known. */
   showGesture(trigger: Trigger): void;
   handleGesture(gesture: LiveGesture): void;
+  /** Makes the touch in progress act on nothing, because it has become a drag. */
+  cancelTouch(): void;
   /** Returns to the initial state and cancels every timer. */
   reset(): void;
 }
@@ -112,6 +114,9 @@ export function createLiveController(
     handleGesture({ kind, deviceId, rotationSign }) {
       showGesture(kind);
       if (deviceId !== null) actionRunner.runTrigger({ trigger: kind, deviceId, rotationSign });
+    },
+    cancelTouch() {
+      touchDownState = INITIAL_LIVE_STATE;
     },
     reset() {
       [previousDeviceTimer, gestureTimer, touchTimer].forEach((timer) => timer.cancel());

@@ -23,12 +23,9 @@ export const live = {
   demo: {
     title: 'Try it without a watch',
     subtitle: 'This is what the watch shows',
-    dragHint: 'Drag around the watch to aim',
-    heading: 'Heading',
+    dragHint: 'Drag sideways to aim, or choose a device below',
     rooms: 'Rooms',
-    gestures: 'Gestures',
-    devices: 'Devices',
-    aimAt: 'Aim at {{name}}',
+    devices: 'Point at',
     needsDirection: 'Needs a direction',
     noRooms: {
       title: 'Nothing to point at yet',

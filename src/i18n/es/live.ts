@@ -25,12 +25,9 @@ export const live: typeof english = {
   demo: {
     title: 'Pruébalo sin reloj',
     subtitle: 'Esto es lo que muestra el reloj',
-    dragHint: 'Arrastra alrededor del reloj para apuntar',
-    heading: 'Rumbo',
+    dragHint: 'Arrastra hacia un lado o elige un dispositivo abajo',
     rooms: 'Habitaciones',
-    gestures: 'Gestos',
-    devices: 'Dispositivos',
-    aimAt: 'Apuntar a {{name}}',
+    devices: 'Apuntar a',
     needsDirection: 'Necesita una dirección',
     noRooms: {
       title: 'Aún no hay a qué apuntar',

@@ -7,9 +7,11 @@ import {
   type CaptureClientListener,
   type CaptureClientState,
 } from '../../core/capture/captureClient';
+import { isCaptureFailure } from '../../core/capture/captureStatus';
 import type { RecordingResult } from '../../core/capture/fetchRecording';
 import type { CaptureEvent, CaptureRequest, CaptureVerdict } from '../../core/link/captureMessages';
 import type { Direction } from '../../core/model/zone';
+import { acquireScreenLock } from '../../core/screenLock';
 import { usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
 
 export interface CaptureSession extends CaptureClientState {
@@ -30,6 +32,8 @@ export function useCaptureSession(
   const [session, setSession] = useState<{ key: string; state: CaptureClientState } | null>(null);
   // Callers build request on each render, so it is compared by value.
   const sessionKey = request && JSON.stringify([request, restartCount]);
+  const state = session?.key === sessionKey ? session.state : INITIAL_CAPTURE_CLIENT_STATE;
+  const isRunning = request !== null && state.status !== 'done' && !isCaptureFailure(state.status);
 
   const handleEvent = useEffectEvent((event: CaptureEvent) => listener.onEvent?.(event));
   const handleDirection = useEffectEvent((direction: Direction) =>
@@ -41,7 +45,7 @@ export function useCaptureSession(
     const currentRequest = getRequest();
     if (sessionKey === null || currentRequest === null) return;
     const client = startCaptureClient({ ...services, messenger }, currentRequest, {
-      onStateChange: (state) => setSession({ key: sessionKey, state }),
+      onStateChange: (nextState) => setSession({ key: sessionKey, state: nextState }),
       onEvent: (event) => handleEvent(event),
       onDirection: (direction) => handleDirection(direction),
     });
@@ -52,8 +56,11 @@ export function useCaptureSession(
     };
   }, [sessionKey, services, messenger]);
 
+  // The user reads the phone without touching it for longer than its screen timeout.
+  useEffect(() => (isRunning ? acquireScreenLock(services) : undefined), [isRunning, services]);
+
   return {
-    ...(session?.key === sessionKey ? session.state : INITIAL_CAPTURE_CLIENT_STATE),
+    ...state,
     restart: () => setRestartCount((count) => count + 1),
     endSession: (verdict) => clientRef.current?.endSession(verdict),
     fetchRecording: async () =>

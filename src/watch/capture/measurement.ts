@@ -2,9 +2,9 @@ import { COUNTDOWN_SECONDS } from '../../core/capture/captureTiming';
 import type { CapturePhase } from '../../core/link/captureMessages';
 import { createAxisCalibration } from '../../core/pointing/axisCalibration';
 import { createRestartableTimer } from '../../core/restartableTimer';
+import { acquireScreenLock } from '../../core/screenLock';
 import type { ForearmAxisSign, SensorAvailability, SensorSink } from '../../core/sensors/samples';
 import type { WatchRuntime } from '../runtime/createWatchRuntime';
-import { acquireScreenLock } from '../sensing/keepAwake';
 import { SUCCESS_VIBRATION_MS } from '../sensing/vibrationPatterns';
 
 export interface MeasurementState {

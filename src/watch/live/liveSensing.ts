@@ -1,8 +1,8 @@
 import { createGesturePipeline } from '../../core/gestures/gesturePipeline';
 import type { PipelineListener } from '../../core/gestures/pipelineTypes';
+import { acquireScreenLock } from '../../core/screenLock';
 import type { SensorAvailability } from '../../core/sensors/samples';
 import type { WatchRuntime } from '../runtime/createWatchRuntime';
-import { acquireScreenLock } from '../sensing/keepAwake';
 import { getPipelineConfig } from '../sensing/pipelineConfig';
 
 /** The pipeline needs a second of samples to measure their rate. */

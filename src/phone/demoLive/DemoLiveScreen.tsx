@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '../../components/EditorScreen';
+import { EmptyState } from '../../components/EmptyState';
+import { navigateBack } from '../../components/navigateBack';
+import { Notice } from '../../components/Notice';
+import { OptionSheet } from '../../components/OptionSheet';
+import { findPointingLocation } from '../../core/live/pointingLocation';
+import { useLoadSampleHome } from '../demo/useLoadSampleHome';
+import { useHomeStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import type { SaveResult } from '../runtime/saveResult';
+import { DemoRoom } from './DemoRoom';
+
+export function DemoLiveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const home = useHomeStore((state) => state.home);
+  const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
+  const loadSampleHome = useLoadSampleHome();
+  const [loadResult, setLoadResult] = useState<SaveResult>({ ok: true });
+  const [roomId, setRoomId] = useState<string | null>(null);
+  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+  const location = findPointingLocation(home, { roomId, positionId: null });
+  const title = t('live.demo.title');
+
+  // Outside demo mode the same controls would switch real devices.
+  if (!isDemoMode) {
+    return (
+      <EditorScreen title={title}>
+        <EmptyState
+          icon="flask-outline"
+          title={t('live.demo.demoOff.title')}
+          message={t('live.demo.demoOff.message')}
+          action={{ label: t('common.close'), onPress: navigateBack }}
+        />
+      </EditorScreen>
+    );
+  }
+  if (!location) {
+    return (
+      <EditorScreen title={title}>
+        {loadResult.ok ? null : (
+          <Notice tone="error" message={t(`common.saveErrors.${loadResult.errorCode}`)} />
+        )}
+        <EmptyState
+          icon="watch-outline"
+          title={t('live.demo.noRooms.title')}
+          message={t('live.demo.noRooms.message')}
+          action={{
+            label: t('live.demo.noRooms.action'),
+            onPress: () => setLoadResult(loadSampleHome()),
+          }}
+        />
+      </EditorScreen>
+    );
+  }
+  return (
+    <EditorScreen title={title} subtitle={t('live.demo.subtitle')} isScrollable={false}>
+      <DemoRoom
+        key={location.room.id}
+        location={location}
+        onRoomPress={() => setIsRoomSheetOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isRoomSheetOpen}
+        title={t('live.demo.rooms')}
+        options={home.rooms.map(({ id, name }) => ({ value: id, label: name }))}
+        value={location.room.id}
+        onSelect={setRoomId}
+        onClose={() => setIsRoomSheetOpen(false)}
+      />
+    </EditorScreen>
+  );
+}
