@@ -11,7 +11,7 @@ const MAX_BODY_LENGTH = MAX_PAYLOAD_BYTES - MAX_HEADER_LENGTH;
 export const MAX_FRAME_COUNT = 1_000;
 
 /** The only header field that every protocol version shares. */
-const versionHeaderSchema = z.object({ protocolVersion: z.int().positive() });
+const versionHeaderSchema = z.object({ protocolVersion: z.int() });
 
 const frameHeaderSchema = z
   .object({

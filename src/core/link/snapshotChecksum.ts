@@ -1,4 +1,4 @@
-import type { Home } from '../model/home';
+import { homeSchema, type Home } from '../model/home';
 import type { Snapshot } from './snapshot';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
@@ -18,7 +18,9 @@ function hashJson(value: unknown): string {
 }
 
 export function getSnapshotChecksum(snapshot: Snapshot): string {
-  const homeChecksum = checksumsByHome.get(snapshot.home) ?? hashJson(snapshot.home);
+  // Parsing fixes the key order, so a home has the same checksum after it is read from storage.
+  const homeChecksum =
+    checksumsByHome.get(snapshot.home) ?? hashJson(homeSchema.parse(snapshot.home));
   checksumsByHome.set(snapshot.home, homeChecksum);
   return hashJson({ ...snapshot, home: homeChecksum });
 }

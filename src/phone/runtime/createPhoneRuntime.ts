@@ -46,6 +46,7 @@ export function createPhoneRuntime(services: PhoneServices): PhoneRuntime {
   const { syncStore, stopSync } = startSyncStore(context);
   startRelayHandler(context, relayLedger, runCommand);
   startLogReceiver(context);
+  if (syncRecordStore.getState().isResetRunning) void deleteAllData(context, documents);
   const stopLanguageRefresh = services.lifecycle.onForegroundChange(() =>
     stores.settingsStore.getState().refreshLanguage(),
   );

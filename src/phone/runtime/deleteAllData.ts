@@ -6,11 +6,7 @@ import type { LinkContext } from './linkContext';
 import type { SaveResult } from './saveResult';
 import { SYNC_DOCUMENT_KEY } from './syncRecord';
 
-/** Wipes the phone's storage and keystore at once, and the watch's at the next contact. */
-export async function deleteAllData(
-  context: LinkContext,
-  documents: DocumentStorage,
-): Promise<SaveResult> {
+async function resetStores(context: LinkContext, documents: DocumentStorage): Promise<SaveResult> {
   const tokenResult = await context.hubStore.getState().disconnectHub();
   const storageResult = documents.removeAllDocuments([SYNC_DOCUMENT_KEY]);
   if (!storageResult.ok) return storageResult;
@@ -27,4 +23,15 @@ export async function deleteAllData(
   context.activityStore.setState(EMPTY_ACTIVITY);
   context.storageStore.setState({ problems: [] });
   return tokenResult;
+}
+
+/** Wipes the phone's storage and keystore at once, and the watch's at the next contact. */
+export async function deleteAllData(
+  context: LinkContext,
+  documents: DocumentStorage,
+): Promise<SaveResult> {
+  context.syncRecordStore.setState({ isResetRunning: true });
+  const result = await resetStores(context, documents);
+  context.syncRecordStore.setState({ isResetRunning: false });
+  return result;
 }

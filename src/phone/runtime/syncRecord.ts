@@ -14,6 +14,8 @@ const syncRecordSchema = z.object({
   version: snapshotVersionSchema,
   acknowledgedRevision: z.int().nullable(),
   resetId: idSchema.nullable(),
+  /** Still true at launch when the process was killed during "Delete all data". */
+  isResetRunning: z.boolean(),
   /** A watch that holds data has not acknowledged resetId. */
   isResetPending: z.boolean(),
   isTokenOnWatch: z.boolean(),
@@ -26,6 +28,7 @@ const INITIAL_SYNC_RECORD: SyncRecord = {
   version: INITIAL_SNAPSHOT_VERSION,
   acknowledgedRevision: null,
   resetId: null,
+  isResetRunning: false,
   isResetPending: false,
   isTokenOnWatch: false,
   watchReport: null,

@@ -7,7 +7,10 @@ export const SCHEMA_VERSION = 1;
 
 const ARCHIVE_KEY_PREFIX = 'unreadable';
 
-const envelopeSchema = z.object({ schemaVersion: z.int().positive(), data: z.unknown() });
+const envelopeSchema = z.object({
+  schemaVersion: z.int().positive(),
+  data: z.unknown().optional(),
+});
 
 export type WriteResult = Result<object, 'storage_failed'>;
 

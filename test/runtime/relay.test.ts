@@ -1,0 +1,137 @@
+import { OFFLINE_OUTCOME } from '../../src/core/actions/failureOutcomes';
+import { HUB_TIMEOUT_MS } from '../../src/core/hub/hubClient';
+import { createConfiguredRuntimes, TOGGLE_LAMP, type LinkedRuntimes } from './linkedRuntimes';
+
+const HOUR_MS = 3_600_000;
+
+let apps: LinkedRuntimes;
+
+beforeEach(async () => {
+  apps = await createConfiguredRuntimes('relay');
+});
+
+it('sends one POST from the phone', async () => {
+  await apps.performAction();
+
+  expect(apps.hub.listPosts()).toMatchObject([
+    { sender: 'phone', call: { service: 'light.toggle' } },
+  ]);
+});
+
+it('returns the new state to the watch', async () => {
+  const outcome = await apps.performAction();
+
+  expect(outcome).toMatchObject({ result: 'ok', message: { summary: { state: 'on' } } });
+});
+
+it('reports a call that the hub refused as failed', async () => {
+  apps.hub.setFault({ errorCode: 'bad_request' });
+
+  const outcome = await apps.performAction();
+
+  expect(outcome.result).toBe('failed');
+});
+
+it('measures the clock offset first when the watch has just started', async () => {
+  apps.setWatchClockOffset(-3 * HOUR_MS);
+  apps.watch.restart();
+
+  const outcome = await apps.performAction();
+
+  expect(outcome.result).toBe('ok');
+});
+
+describe('a repeated request', () => {
+  it('is executed once', async () => {
+    apps.setDeliveryDelays('relay_request', [0, 0, 900]);
+
+    await apps.performAction();
+
+    expect(apps.hub.listPosts()).toHaveLength(1);
+  });
+
+  it('is dropped by a phone process that restarted in between', async () => {
+    apps.setDeliveryDelays('relay_request', [0, 900]);
+    apps.clock.startTimer(apps.phone.restart, 500);
+
+    await apps.performAction();
+
+    expect(apps.hub.listPosts()).toHaveLength(1);
+  });
+
+  it('is not executed by a phone that cannot store its ID', async () => {
+    apps.phone.faults.isWriteFailing = () => true;
+
+    await apps.performAction();
+
+    expect(apps.hub.listPosts()).toEqual([]);
+  });
+});
+
+describe.each([0, 7 * HOUR_MS, -7 * HOUR_MS])('with the watch clock %i ms ahead', (offsetMs) => {
+  it('drops a request that arrives after the deadline', async () => {
+    apps.setWatchClockOffset(offsetMs);
+    apps.watch.restart();
+    apps.setDeliveryDelays('relay_request', [HUB_TIMEOUT_MS + 1]);
+
+    await apps.performAction();
+    await apps.clock.advanceTime(HUB_TIMEOUT_MS);
+
+    expect(apps.hub.listPosts()).toEqual([]);
+  });
+
+  it('sends one POST when the clock was set after the last round trip', async () => {
+    apps.setWatchClockOffset(offsetMs);
+
+    await apps.performAction();
+
+    expect(apps.hub.listPosts()).toHaveLength(1);
+  });
+
+  it('drops a late request when the clock was set after the last round trip', async () => {
+    apps.setWatchClockOffset(offsetMs);
+    apps.setDeliveryDelays('relay_request', [HUB_TIMEOUT_MS + 1]);
+
+    await apps.performAction();
+    await apps.clock.advanceTime(HUB_TIMEOUT_MS);
+
+    expect(apps.hub.listPosts()).toEqual([]);
+  });
+});
+
+describe('a lost reply', () => {
+  beforeEach(() => apps.setDeliveryDelays('relay_reply', []));
+
+  it('ends as offline', async () => {
+    expect(await apps.performAction()).toEqual(OFFLINE_OUTCOME);
+  });
+
+  it('is not followed by a direct POST', async () => {
+    apps.clock.startTimer(() => apps.watch.services.network.setConnected(true), 1_000);
+
+    await apps.performAction();
+
+    expect(apps.hub.listPosts()).toHaveLength(1);
+  });
+});
+
+it('shows no outcome while a delayed request can still be executed', async () => {
+  const handleOutcome = jest.fn();
+  apps.setDeliveryDelays('relay_request', [4_000]);
+
+  void apps.watch.runtime.dispatchAction(TOGGLE_LAMP).then(handleOutcome);
+  apps.link.setPeerState('out_of_reach');
+  await apps.clock.advanceTime(4_500);
+
+  expect(handleOutcome).not.toHaveBeenCalled();
+});
+
+it('refuses a request from a watch that still has the previous hub', async () => {
+  apps.setDeliveryDelays('snapshot', []);
+  const { connectHub } = apps.phone.runtime.hubStore.getState();
+  await connectHub({ baseUrl: 'https://other.example', token: 'other.token' });
+
+  await apps.performAction();
+
+  expect(apps.hub.listPosts()).toEqual([]);
+});
