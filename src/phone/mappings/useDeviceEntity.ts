@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { listCatalogActions, listDomainActions } from '../../core/actions/actionCatalog';
 import type { CatalogAction } from '../../core/actions/catalog/catalogAction';
 import { summarizeEntity } from '../../core/actions/summarizeEntity';
-import { DEMO_TEMPERATURE_UNIT } from '../../core/demo/demoTemperatureUnit';
 import { findRequiredEntityDomain } from '../../core/hub/entityLinks';
 import type { EntitySummary } from '../../core/model/actionOutcome';
 import type { Device } from '../../core/model/device';
+import { useTemperatureUnit } from '../entities/useTemperatureUnit';
 import {
   useEntityStore,
   useHomeStore,
@@ -29,7 +29,7 @@ export function useDeviceEntity(device: Device): DeviceEntity {
   const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
   const entityDomain = useHomeStore((state) => findRequiredEntityDomain(state.home, device));
   const entity = device.entityId === null ? undefined : entitiesById.get(device.entityId);
-  const unit = connection && !isDemoMode ? connection.temperatureUnit : DEMO_TEMPERATURE_UNIT;
+  const unit = useTemperatureUnit();
 
   // A list that loaded earlier has an old state, and a media player's features change with it.
   useEffect(() => {
