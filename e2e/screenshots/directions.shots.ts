@@ -1,0 +1,40 @@
+import { createRoom } from '../../test/factories';
+import { clickButton, VARIED_HOME } from './roomFixtures';
+import { test } from './screenshotTest';
+
+const emptyRoom = createRoom({ id: 'hall', name: 'Hall', sortOrder: 3 });
+
+test('guided directions', async ({ simulator, capturePhone }) => {
+  const { phone } = simulator;
+  await simulator.openApps({
+    home: { ...VARIED_HOME, rooms: [...VARIED_HOME.rooms, emptyRoom] },
+    route: '/rooms/hall/directions',
+    controls: { peerState: 'unreachable' },
+  });
+  await capturePhone('directions-empty');
+  await clickButton(simulator, 'Close');
+
+  await clickButton(simulator, 'Set directions for Kitchen');
+  await capturePhone('directions-watch-unreachable');
+  for (let skipCount = 0; skipCount < 4; skipCount += 1) await clickButton(simulator, 'Skip');
+  await capturePhone('directions-all-skipped');
+  await clickButton(simulator, 'Close');
+
+  await simulator.aimAt({ headingDeg: 40 });
+  await simulator.setControls({ peerState: 'reachable' });
+  await clickButton(simulator, 'Set directions for Kitchen');
+  await phone.getByText('Point at Coffee maker').waitFor();
+  await simulator.aimAt({ headingDeg: 105 });
+  await phone.getByText('Point at Radio').waitFor();
+  await simulator.aimAt({ headingDeg: 230 });
+  await capturePhone('directions-capturing');
+  await phone.getByText('Point at Pendant light').waitFor();
+  await simulator.aimAt({ headingDeg: 300, pitchDeg: 78 });
+  await phone.getByText('4 directions set').waitFor();
+  await capturePhone('directions-overhead-offer');
+
+  await clickButton(simulator, 'Use tilt alone');
+  await capturePhone('directions-review');
+  await clickButton(simulator, 'Fit zones');
+  await capturePhone('directions-fitted');
+});

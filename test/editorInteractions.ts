@@ -1,0 +1,37 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { RenderedApps } from './harness/renderApps';
+
+/** Covers the watch's countdown and its second of stillness. */
+export const CAPTURE_DURATION_MS = 5_000;
+
+export async function pressButton({ phone, advanceTime }: RenderedApps, name: string | RegExp) {
+  fireEvent.press(phone.getByRole('button', { name }));
+  await advanceTime(0);
+}
+
+export async function typeSliderValue(apps: RenderedApps, label: string, text: string) {
+  await pressButton(apps, new RegExp(`^${label}:`));
+  // The slider and the text field of its dialog have the same label.
+  fireEvent.changeText(apps.phone.getAllByLabelText(label).at(-1)!, text);
+  await pressButton(apps, 'Set');
+}
+
+export async function performDrag(
+  { advanceTime }: RenderedApps,
+  gestureTestId: string,
+  { x, y }: { x: number; y: number },
+) {
+  const translation = { translationX: x, translationY: y };
+  act(() => {
+    fireGestureHandler(getByGestureTestId(gestureTestId), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: 0, translationY: 0 },
+      translation,
+      { state: State.END, ...translation },
+    ]);
+  });
+  await advanceTime(0);
+}
