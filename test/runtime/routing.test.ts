@@ -139,6 +139,22 @@ describe('the other route', () => {
 
     expect(handleOutcome).toHaveBeenCalledWith(OFFLINE_OUTCOME);
   });
+
+  it('ends at the deadline while a newer step on the same thermostat is still running', async () => {
+    const handleOutcome = jest.fn();
+    apps.watch.services.network.setConnected(false);
+    apps.hub.setFault(({ sender, method }) => {
+      if (sender === 'phone') return { errorCode: 'unreachable', replyDelayMs: 3_000 };
+      return method === 'getEntityState' ? { replyDelayMs: 4_000 } : {};
+    });
+    apps.clock.startTimer(() => apps.watch.services.network.setConnected(true), 1_000);
+    apps.clock.startTimer(() => apps.watch.runtime.dispatchAction(STEP_THERMOSTAT), 2_000);
+
+    void apps.watch.runtime.dispatchAction(STEP_THERMOSTAT).then(handleOutcome);
+    await apps.clock.advanceTime(HUB_TIMEOUT_MS);
+
+    expect(handleOutcome).toHaveBeenCalledWith(OFFLINE_OUTCOME);
+  });
 });
 
 it('does not queue an offline action for later', async () => {

@@ -19,7 +19,7 @@ export interface DataStores {
 
 export function createDataStores(documents: DocumentStorage, services: PhoneServices): DataStores {
   return {
-    homeStore: createHomeStore(documents),
+    homeStore: createHomeStore(documents, services.createId),
     settingsStore: createSettingsStore(documents, services.getSystemLocales),
     hubStore: createHubStore(documents, services),
     demoStore: createDemoStore(documents, services.clock),

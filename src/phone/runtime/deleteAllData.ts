@@ -1,7 +1,7 @@
-import { EMPTY_HOME } from '../../core/model/home';
 import { DEFAULT_SETTINGS } from '../../core/model/settings';
 import type { DocumentStorage } from '../../services/storage/documentStorage';
 import { EMPTY_ACTIVITY } from './activityStore';
+import { EMPTY_SAVED_HOME } from './homeStore';
 import type { LinkContext } from './linkContext';
 import type { SaveResult } from './saveResult';
 import { SYNC_DOCUMENT_KEY } from './syncRecord';
@@ -18,7 +18,7 @@ async function resetStores(context: LinkContext, documents: DocumentStorage): Pr
   }));
   context.settingsStore.setState({ settings: DEFAULT_SETTINGS });
   context.settingsStore.getState().refreshLanguage();
-  context.homeStore.setState({ home: EMPTY_HOME });
+  context.homeStore.setState(EMPTY_SAVED_HOME);
   context.demoStore.setState({ entities: [] });
   context.activityStore.setState(EMPTY_ACTIVITY);
   context.storageStore.setState({ problems: [] });

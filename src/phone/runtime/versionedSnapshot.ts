@@ -34,7 +34,7 @@ export function refreshSnapshot(
 ): VersionedSnapshot {
   const { version, resetId } = recordStore.getState();
   const snapshot = createSnapshot(stores, resetId);
-  const checksum = getSnapshotChecksum(snapshot);
+  const checksum = getSnapshotChecksum(snapshot, stores.homeStore.getState().saveId);
   if (checksum !== version.checksum) {
     recordStore.setState({ version: { revision: version.revision + 1, checksum } });
   }

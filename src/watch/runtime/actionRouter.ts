@@ -1,8 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { ActionCommand } from '../../core/actions/actionCommand';
-import { createActionExecutor } from '../../core/actions/actionExecutor';
+import { createActionExecutor, type ActionRequest } from '../../core/actions/actionExecutor';
 import { createFailedOutcome } from '../../core/actions/failureOutcomes';
+import { sendWithDeadline } from '../../core/actions/sendWithDeadline';
 import { DEMO_TEMPERATURE_UNIT } from '../../core/demo/demoTemperatureUnit';
 import { HUB_TIMEOUT_MS } from '../../core/hub/hubClient';
 import type { RouteExecution } from '../../core/link/linkMessages';
@@ -13,7 +14,8 @@ import type { Device } from '../../core/model/device';
 import type { RotationSign } from '../../core/model/trigger';
 import { startDemoReplica } from './demoReplica';
 import { createDirectHubClient, getUsableToken } from './directHubClient';
-import { UNSENT_EXECUTION, type RelayClient } from './relayClient';
+import type { RelayClient } from './relayClient';
+import { UNANSWERED_EXECUTION, UNSENT_EXECUTION } from './routeExecutions';
 import { canRelay, type RouteState } from './routeStore';
 import type { WatchContext } from './watchContext';
 
@@ -40,6 +42,15 @@ export function createActionRouter(
   const executor = createActionExecutor(clock);
   const demoReplica = startDemoReplica(context);
 
+  /** A fallback can wait in the executor's queue behind a newer action, whose deadline is later. */
+  async function executeWithinDeadline(request: ActionRequest): Promise<RouteExecution> {
+    const result = await sendWithDeadline<RouteExecution>(clock, request.deadlineMs, async () => ({
+      ok: true,
+      ...(await executor.executeAction(request)),
+    }));
+    return result?.ok ? result : UNANSWERED_EXECUTION;
+  }
+
   async function executeDirectly({
     command,
     deadlineMs,
@@ -49,7 +60,7 @@ export function createActionRouter(
     if (!hubToken || hubToken.baseUrl !== snapshot.hub?.baseUrl) return UNSENT_EXECUTION;
     if (!routeStore.getState().isNetworkConnected) return UNSENT_EXECUTION;
 
-    const execution = await executor.executeAction({
+    const execution = await executeWithinDeadline({
       hubClient: createDirectHubClient(context, hubToken),
       command,
       deadlineMs,

@@ -1,6 +1,6 @@
 import type { ActionCommand } from '../../core/actions/actionCommand';
-import { OFFLINE_OUTCOME } from '../../core/actions/failureOutcomes';
 import type { LinkMessageOf, RouteExecution } from '../../core/link/linkMessages';
+import { UNANSWERED_EXECUTION, UNSENT_EXECUTION } from './routeExecutions';
 import type { WatchContext } from './watchContext';
 
 /** The phone's deadline precedes the watch's by this much, which absorbs clock drift. */
@@ -10,9 +10,6 @@ const MAX_PRECISE_ROUND_TRIP_MS = 1_000;
 
 type PhoneRequest = LinkMessageOf<'clock_request' | 'relay_request'>;
 type PhoneReply = LinkMessageOf<'clock_reply' | 'relay_reply'>;
-
-/** The execution of a route that was not tried, so another route may be. */
-export const UNSENT_EXECUTION: RouteExecution = { outcome: OFFLINE_OUTCOME, isPostSent: false };
 
 export interface RelayClient {
   /** deadlineMs is on the watch's clock, here and in relayCommand. */
@@ -91,9 +88,7 @@ export function createRelayClient({ services, messenger }: WatchContext): RelayC
       { type: 'relay_request', requestId: createId(), ...request },
       deadlineMs,
     );
-    // Without a reply, the phone may have sent the POST.
-    if (reply?.type !== 'relay_reply') return { outcome: OFFLINE_OUTCOME, isPostSent: true };
-    return reply.execution;
+    return reply?.type === 'relay_reply' ? reply.execution : UNANSWERED_EXECUTION;
   }
 
   return {
