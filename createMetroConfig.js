@@ -10,5 +10,6 @@ module.exports = function createMetroConfig(projectRoot) {
   return withNativeWind(config, {
     input: path.join(__dirname, 'src/theme/global.css'),
     inlineRem: 16,
+    disableTypeScriptGeneration: true,
   });
 };

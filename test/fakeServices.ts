@@ -101,6 +101,7 @@ interface FakeServiceOptions {
 
 function createCommonServices(options: FakeServiceOptions) {
   const { watchLink, createHubClient, clock = systemClock, systemLocales = ['en-US'] } = options;
+  const screen = { isKeptAwake: false };
   return {
     clock,
     createId,
@@ -110,6 +111,10 @@ function createCommonServices(options: FakeServiceOptions) {
     secureStorage: createMemorySecureStorage(),
     lifecycle: createFakeLifecycle(),
     getSystemLocales: () => systemLocales,
+    screen,
+    setKeepAwake(isEnabled: boolean) {
+      screen.isKeptAwake = isEnabled;
+    },
   };
 }
 
@@ -155,15 +160,11 @@ export function createFakeWatchServices(
 ) {
   /** The number of pulses in each pattern played: 1 for success, 2 for failure. */
   const vibrationPulseCounts: number[] = [];
-  const screen = { isKeptAwake: false };
   const services = {
     ...createCommonServices(options),
     sensors: createFakeSensors(options.sensorAvailability),
     network: createFakeNetwork(),
     playVibration: (patternMs: number[]) => void vibrationPulseCounts.push(patternMs.length / 2),
-    setKeepAwake(isEnabled: boolean) {
-      screen.isKeptAwake = isEnabled;
-    },
   } satisfies WatchServices;
-  return { ...services, vibrationPulseCounts, screen };
+  return { ...services, vibrationPulseCounts };
 }

@@ -48,7 +48,7 @@ export interface FileTransfer {
   ): Promise<Result<{ fileName: string; text: string }, 'cancelled' | 'too_large' | 'unreadable'>>;
 }
 
-interface CommonServices extends RecordContext {
+export interface CommonServices extends RecordContext {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   lifecycle: AppLifecycle;
@@ -56,6 +56,7 @@ interface CommonServices extends RecordContext {
   createHubClient(credentials: HubCredentials): HubClient;
   /** Returns the user's BCP 47 language tags, most preferred first. */
   getSystemLocales(): string[];
+  setKeepAwake(isEnabled: boolean): void;
 }
 
 export interface PhoneServices extends CommonServices {
@@ -70,5 +71,4 @@ export interface WatchServices extends CommonServices {
   network: NetworkMonitor;
   /** patternMs alternates pause and vibration durations, starting with a pause. */
   playVibration(patternMs: number[]): void;
-  setKeepAwake(isEnabled: boolean): void;
 }

@@ -4,3 +4,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `tino://${path}`,
+  addEventListener: () => ({ remove: jest.fn() }),
+}));
+
+// require.context exists only in Metro.
+jest.mock('../../src/phone/routeContext', () => {
+  const { requireContext } = jest.requireActual('expo-router/internal/testing');
+  return { routeContext: requireContext(`${__dirname}/../../src/app`) };
+});

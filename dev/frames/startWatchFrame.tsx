@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+
+import { createWatchRuntime } from '../../src/watch/runtime/createWatchRuntime';
+import { WatchApp } from '../../src/watch/WatchApp';
+import { createBrowserServices } from './browserServices';
+
+const { simulator } = window.parent;
+
+const runtime = createWatchRuntime({
+  ...createBrowserServices(),
+  watchLink: simulator.link.watchEnd,
+  lifecycle: simulator.watchLifecycle,
+  sensors: simulator.sensors,
+  network: simulator.network,
+  playVibration: simulator.recordVibration,
+});
+
+document.documentElement.style.background = 'black';
+registerRootComponent(() => <WatchApp runtime={runtime} />);
+window.addEventListener('pagehide', () => runtime.dispose());
+simulator.appStore.setState({ watch: { runtime } });
