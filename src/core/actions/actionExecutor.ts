@@ -124,12 +124,12 @@ export function createActionExecutor(clock: Clock): ActionExecutor {
     delete absoluteCall.data[TEMPERATURE_STEP_KEY];
 
     const execution = await sendCall(request, absoluteCall);
-    if (execution.entity) {
-      pendingTargets.removeTarget(call.entityId);
-    } else if (isSuccessfulOutcome(execution.outcome)) {
-      pendingTargets.addTarget(call.entityId, previousTarget, target);
-    }
-    return execution;
+    if (!isSuccessfulOutcome(execution.outcome)) return execution;
+    pendingTargets.addTarget(call.entityId, previousTarget, target);
+    // The response can hold the thermostat, changed in another attribute, with its old target.
+    const responseTarget = execution.entity && getTargetTemperature(execution.entity);
+    const isFresh = responseTarget && pendingTargets.acceptReport(call.entityId, responseTarget);
+    return isFresh ? execution : createAcceptedExecution(request);
   }
 
   return {

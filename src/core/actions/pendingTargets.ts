@@ -16,7 +16,8 @@ export interface PendingTargets {
   /** Returns the pending target while reportedTarget is stale, and reportedTarget otherwise. */
   resolveTarget(entityId: string, reportedTarget: TargetTemperature): TargetTemperature;
   addTarget(entityId: string, previousTarget: TargetTemperature, target: TargetTemperature): void;
-  removeTarget(entityId: string): void;
+  /** Returns false when reportedTarget is stale. Otherwise it clears the pending target. */
+  acceptReport(entityId: string, reportedTarget: TargetTemperature): boolean;
 }
 
 function isSameTarget(first: TargetTemperature, second: TargetTemperature): boolean {
@@ -26,13 +27,22 @@ function isSameTarget(first: TargetTemperature, second: TargetTemperature): bool
 export function createPendingTargets(clock: Clock): PendingTargets {
   const pendingByEntityId = new Map<string, PendingTarget>();
 
+  function acceptReport(entityId: string, reportedTarget: TargetTemperature): boolean {
+    const pending = pendingByEntityId.get(entityId);
+    const isStale =
+      pending !== undefined &&
+      clock.getTimeMs() < pending.expiresAtMs &&
+      !isSameTarget(reportedTarget, pending.target) &&
+      pending.staleTargets.some((staleTarget) => isSameTarget(reportedTarget, staleTarget));
+    if (!isStale) pendingByEntityId.delete(entityId);
+    return !isStale;
+  }
+
   return {
+    acceptReport,
     resolveTarget(entityId, reportedTarget) {
-      const pending = pendingByEntityId.get(entityId);
-      const isStale = pending?.staleTargets.some((stale) => isSameTarget(stale, reportedTarget));
-      if (pending && isStale && clock.getTimeMs() < pending.expiresAtMs) return pending.target;
-      pendingByEntityId.delete(entityId);
-      return reportedTarget;
+      acceptReport(entityId, reportedTarget);
+      return pendingByEntityId.get(entityId)?.target ?? reportedTarget;
     },
     addTarget(entityId, previousTarget, target) {
       pendingByEntityId.set(entityId, {
@@ -40,9 +50,6 @@ export function createPendingTargets(clock: Clock): PendingTargets {
         staleTargets: [...(pendingByEntityId.get(entityId)?.staleTargets ?? []), previousTarget],
         expiresAtMs: clock.getTimeMs() + PENDING_TARGET_TIMEOUT_MS,
       });
-    },
-    removeTarget(entityId) {
-      pendingByEntityId.delete(entityId);
     },
   };
 }

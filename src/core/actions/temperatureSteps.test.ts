@@ -1,9 +1,9 @@
 import { createExecutorFixture } from '../../../test/actionExecutorFixture';
 import { createEntity } from '../../../test/factories';
+import type { HubEntity } from '../hub/hubEntity';
 import { PENDING_TARGET_TIMEOUT_MS } from './pendingTargets';
 
 const ENTITY_ID = 'climate.thermostat';
-const EMPTY_RESPONSE = { ok: true as const, changedEntities: [] };
 
 function createThermostat(attributes: object = { temperature: 20 }, state = 'heat') {
   return createEntity({
@@ -154,9 +154,9 @@ describe('consecutive steps', () => {
 });
 
 describe('consecutive steps on a thermostat that reports late', () => {
-  function createLateFixture() {
+  function createLateFixture(changedEntities: HubEntity[] = []) {
     const fixture = createExecutorFixture([createThermostat()]);
-    fixture.callService.mockResolvedValue(EMPTY_RESPONSE);
+    fixture.callService.mockResolvedValue({ ok: true, changedEntities });
     return fixture;
   }
 
@@ -197,6 +197,22 @@ describe('consecutive steps on a thermostat that reports late', () => {
     await fixture.executeCommand(createStep(1));
 
     expect(listSentData(fixture).at(-1)).toEqual({ temperature: 21 });
+  });
+
+  it('add up when each response holds the old target', async () => {
+    const fixture = createLateFixture([createThermostat()]);
+
+    await Promise.all([1, 1].map((step) => fixture.executeCommand(createStep(step))));
+
+    expect(listSentData(fixture).at(-1)).toEqual({ temperature: 22 });
+  });
+
+  it('do not show the old target from a response as the result', async () => {
+    const fixture = createLateFixture([createThermostat()]);
+
+    const { outcome } = await fixture.executeCommand(createStep(1));
+
+    expect(outcome.message).toEqual({ code: 'sent' });
   });
 
   it('do not count a step that the hub refused', async () => {
