@@ -1,5 +1,6 @@
 import { OFFLINE_OUTCOME } from '../../src/core/actions/failureOutcomes';
 import { HUB_TIMEOUT_MS } from '../../src/core/hub/hubClient';
+import { PROTOCOL_VERSION } from '../../src/core/link/frames';
 import { createConfiguredRuntimes, TOGGLE_LAMP, type LinkedRuntimes } from './linkedRuntimes';
 
 const HOUR_MS = 3_600_000;
@@ -134,4 +135,26 @@ it('refuses a request from a watch that still has the previous hub', async () =>
   await apps.performAction();
 
   expect(apps.hub.listPosts()).toEqual([]);
+});
+
+describe('a phone with an older protocol version', () => {
+  const getRouteState = () => apps.watch.runtime.routeStore.getState();
+
+  beforeEach(async () => {
+    await apps.link.phoneEnd.sendMessage(JSON.stringify({ protocolVersion: PROTOCOL_VERSION - 1 }));
+    await apps.settleMessages();
+  });
+
+  it('is not used as a relay', () => {
+    expect(getRouteState()).toMatchObject({ route: 'offline', appToUpdate: 'phone' });
+  });
+
+  it('is used again after its update, when the watch next becomes active', async () => {
+    apps.watch.runtime.setActive(false);
+
+    apps.watch.runtime.setActive(true);
+    await apps.settleMessages();
+
+    expect(getRouteState()).toMatchObject({ route: 'relay', appToUpdate: null });
+  });
 });

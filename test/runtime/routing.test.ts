@@ -81,6 +81,14 @@ describe('the route', () => {
     expect(getRoute()).toBe('relay');
   });
 
+  it('does not rely on a probe from the previous network', () => {
+    apps.hub.setFault({ replyDelayMs: 4_000 });
+
+    apps.watch.services.network.setConnected(true);
+
+    expect(getRoute()).toBe('relay');
+  });
+
   it('is direct after a restart with the phone out of reach', async () => {
     apps.link.setPeerState('out_of_reach');
 

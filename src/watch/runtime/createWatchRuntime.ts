@@ -9,7 +9,7 @@ import { createAlignment, type Alignment } from './alignment';
 import { startLogSender } from './logSender';
 import { recordSensorReport, type SensorReport } from './observationStore';
 import { createRelayClient } from './relayClient';
-import { canRelay, startRouteMonitor, type RouteState } from './routeStore';
+import { startRouteMonitor, type RouteState } from './routeStore';
 import { createWatchContext, type WatchContext } from './watchContext';
 import { startWatchSync } from './watchSync';
 
@@ -64,7 +64,8 @@ export function createWatchRuntime(services: WatchServices): WatchRuntime {
       routeMonitor.setActive(isActive);
       if (!isActive) return;
       sync.requestSync();
-      if (canRelay(routeStore.getState())) {
+      // The reply also ends a reported version mismatch once the phone app has been updated.
+      if (services.watchLink.isReachable()) {
         void relayClient.measureClockOffset(services.clock.getTimeMs() + HUB_TIMEOUT_MS);
       }
     },

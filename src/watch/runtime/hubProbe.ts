@@ -9,6 +9,7 @@ export interface HubProbe {
   restartProbing(): void;
   /** Forgets a success older than PROBE_INTERVAL_MS, since the watch may have left that network. */
   discardStaleResult(): void;
+  markResultStale(): void;
 }
 
 /** Records in observationStore whether the watch reaches the hub by itself. */
@@ -43,6 +44,9 @@ export function createHubProbe(context: WatchContext, canProbe: () => boolean): 
 
   return {
     restartProbing: () => void probeHub(),
+    markResultStale() {
+      lastResultTimeMs = -Infinity;
+    },
     discardStaleResult() {
       if (clock.getTimeMs() - lastResultTimeMs > PROBE_INTERVAL_MS) setReachableBaseUrl(null);
     },

@@ -88,8 +88,10 @@ export function startRouteMonitor(context: WatchContext): RouteMonitor {
     messenger.onAppToUpdateChange((appToUpdate) => updateRoute({ appToUpdate })),
     services.watchLink.onPeerStatusChange((peerStatus) => updateRoute({ peerStatus })),
     services.network.onConnectionChange((isNetworkConnected) => {
-      // A probe on one network says nothing about the next.
-      observationStore.setState({ reachableBaseUrl: null });
+      // A probe on one network says nothing about the next. An idle watch keeps the result until
+      // it is used again, so the phone goes on showing the route of the last use.
+      probe.markResultStale();
+      if (isActive) probe.discardStaleResult();
       updateRoute({ isNetworkConnected });
       probe.restartProbing();
     }),
