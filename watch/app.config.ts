@@ -6,6 +6,7 @@ import { withWearOs } from '../plugins/withWearOs';
 
 export default withWearOs(
   createAppConfig('watch', {
+    userInterfaceStyle: 'dark',
     // API level 30 is Wear OS 3.
     plugins: [['expo-build-properties', { android: { minSdkVersion: 30 } }]],
   }),
