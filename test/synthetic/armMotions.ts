@@ -23,6 +23,10 @@ export interface GestureOptions {
   angleDeg?: number;
   /** The return stroke's peak as a share of peakRadPerS; 0 omits the return stroke. */
   returnSpeedRatio?: number;
+  /** A movement's turn about each of the other two axes, as a share of angleDeg. */
+  offAxisRatio?: number;
+  /** The angle of a slower, opposite stroke before a movement. */
+  windUpDeg?: number;
   rotationSign?: RotationSign;
 }
 
@@ -52,27 +56,34 @@ function createSnapMotion(startMs: number, peakAcceleration: number): Motion {
   };
 }
 
-function createStrokeMotions(
+function createMovementMotions(
   angleName: keyof ArmAngles,
-  angleDeg: number,
-  peakRadPerS: number,
-  returnSpeedRatio: number,
+  sign: number,
+  { angleDeg, peakRadPerS }: Required<Pick<GestureOptions, 'angleDeg' | 'peakRadPerS'>>,
+  { returnSpeedRatio = 0.8, offAxisRatio = 0, windUpDeg = 0 }: GestureOptions,
 ): Motion[] {
-  // The peak of a raised cosine is twice its mean.
-  const durationMs = (2000 * Math.abs(angleDeg)) / DEGREES_PER_RADIAN / peakRadPerS;
-  const firstStroke = { startMs: 0, durationMs, turn: { [angleName]: angleDeg } };
-  if (returnSpeedRatio === 0) return [firstStroke];
-  const returnStroke = {
-    startMs: durationMs,
-    durationMs: durationMs / returnSpeedRatio,
-    turn: { [angleName]: -angleDeg },
-  };
-  return [firstStroke, returnStroke];
+  const strokes = [
+    { strokeDeg: -windUpDeg, speedRatio: Math.sqrt(windUpDeg / angleDeg) },
+    { strokeDeg: angleDeg, speedRatio: 1 },
+    { strokeDeg: windUpDeg - angleDeg, speedRatio: returnSpeedRatio },
+  ].filter(({ speedRatio }) => speedRatio > 0);
+
+  let endMs = 0;
+  return strokes.map(({ strokeDeg, speedRatio }) => {
+    // The peak of a raised cosine is twice its mean.
+    const meanRadPerS = (speedRatio * peakRadPerS) / 2;
+    const durationMs = (1000 * Math.abs(strokeDeg)) / DEGREES_PER_RADIAN / meanRadPerS;
+    const offAxisDeg = offAxisRatio * strokeDeg;
+    const turn = { headingDeg: offAxisDeg, pitchDeg: offAxisDeg, rollDeg: offAxisDeg };
+    turn[angleName] = sign * strokeDeg;
+    endMs += durationMs;
+    return { startMs: endMs - durationMs, durationMs, turn };
+  });
 }
 
 /** Returns the motions of one gesture, with startMs relative to its onset. */
 export function createGestureMotions(kind: GestureKind, options: GestureOptions): Motion[] {
-  const { peakAcceleration = 50, gapMs = 300, returnSpeedRatio = 0.8, rotationSign = 1 } = options;
+  const { peakAcceleration = 50, gapMs = 300, rotationSign = 1 } = options;
   switch (kind) {
     case 'snap':
       return [createSnapMotion(0, peakAcceleration)];
@@ -81,12 +92,12 @@ export function createGestureMotions(kind: GestureKind, options: GestureOptions)
     case 'flick_up':
     case 'flick_down': {
       const { angleDeg = 40, peakRadPerS = 6 } = options;
-      const signedAngleDeg = kind === 'flick_up' ? angleDeg : -angleDeg;
-      return createStrokeMotions('pitchDeg', signedAngleDeg, peakRadPerS, returnSpeedRatio);
+      const sign = kind === 'flick_up' ? 1 : -1;
+      return createMovementMotions('pitchDeg', sign, { angleDeg, peakRadPerS }, options);
     }
     case 'rotate': {
       const { angleDeg = 100, peakRadPerS = 20 } = options;
-      return createStrokeMotions('rollDeg', rotationSign * angleDeg, peakRadPerS, returnSpeedRatio);
+      return createMovementMotions('rollDeg', rotationSign, { angleDeg, peakRadPerS }, options);
     }
   }
 }

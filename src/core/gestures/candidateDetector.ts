@@ -14,12 +14,15 @@ import { createRotationDetector } from './rotationDetector';
 import { createSampleRateMeter } from './sampleRateMeter';
 import { measureSnapCandidate, type SnapCandidate } from './snapCandidate';
 import { createSpikeDetector, type Spike } from './spikeDetector';
+import type { Stroke } from './strokeDetector';
 
 export interface CandidateListener {
   onSnapCandidate(candidate: SnapCandidate): void;
   onMovementCandidate(candidate: MovementCandidate): void;
   /** Called last for each valid acceleration sample. */
   onSnapSignal(timeMs: number, snapSignal: number): void;
+  /** Called last for each valid gyroscope sample, with the change of pitch in progress. */
+  onPitchStroke?(timeMs: number, stroke: Readonly<Stroke> | null): void;
   /** Called when the accelerometer resumes after a gap. */
   onGap(): void;
 }
@@ -127,6 +130,7 @@ export function createCandidateDetector(
     gravityEstimator.addAngularVelocity(sample, intervalMs);
     rotationDetector.addRollVelocity(forearmAxisSign * x, timeMs, intervalMs);
     flickDetector.addAngularVelocity(sample, intervalMs);
+    listener.onPitchStroke?.(timeMs, flickDetector.getCurrentStroke());
   }
 
   return {

@@ -1,17 +1,22 @@
 import type { Vector } from '../pointing/vector';
 import type { ForearmAxisSign, VectorSample } from '../sensors/samples';
+import { DEGREES_PER_MILLIRADIAN } from './motionHistory';
 import type { Movement, PitchAxis } from './movementCandidate';
-import { createStrokeDetector } from './strokeDetector';
+import { createStrokeDetector, type Stroke } from './strokeDetector';
 
 const STROKE_EDGE_RAD_PER_S = 0.8;
 const MIN_PEAK_RAD_PER_S = 2;
 /** The jolt of a snap or a knock is fast, but turns the forearm by less than this. */
 const MIN_ANGLE_DEG = 18;
+/** A wave or a reach changes pitch too, but it travels sideways or is still doing so at its end. */
+const MAX_YAW_DEG = 35;
+const MAX_FINAL_YAW_RATIO = 0.35;
 
 export interface FlickDetector {
   /** Updated in place. */
   readonly pitchAxis: Readonly<PitchAxis>;
   addAngularVelocity(sample: VectorSample, intervalMs: number): void;
+  getCurrentStroke(): Readonly<Stroke> | null;
   reset(): void;
 }
 
@@ -22,23 +27,35 @@ export function createFlickDetector(
   onMovement: (movement: Movement) => void,
 ): FlickDetector {
   const pitchAxis = { y: -forearmAxisSign, z: 0 };
+  let yawRadPerS = 0;
+  let yawDeg = 0;
   const strokeDetector = createStrokeDetector(STROKE_EDGE_RAD_PER_S, (stroke) => {
     if (stroke.peakRadPerS < MIN_PEAK_RAD_PER_S || stroke.angleDeg < MIN_ANGLE_DEG) return;
+    if (Math.abs(yawDeg) > MAX_YAW_DEG) return;
+    if (Math.abs(yawRadPerS) > MAX_FINAL_YAW_RATIO * stroke.peakRadPerS) return;
     onMovement({ ...stroke, kind: stroke.sign > 0 ? 'flick_up' : 'flick_down', isComplete: true });
   });
 
   return {
     pitchAxis,
     addAngularVelocity({ timeMs, y, z }, intervalMs) {
-      // The axis is fixed during a stroke; otherwise it would reverse as the arm passes the vertical.
       const transverseGravity = Math.sqrt(gravity.y * gravity.y + gravity.z * gravity.z);
-      if (transverseGravity > 0 && !strokeDetector.isInStroke()) {
-        const scale = forearmAxisSign / transverseGravity;
-        pitchAxis.y = -scale * gravity.z;
-        pitchAxis.z = scale * gravity.y;
+      if (transverseGravity === 0) return;
+      const upY = gravity.y / transverseGravity;
+      const upZ = gravity.z / transverseGravity;
+      yawRadPerS = y * upY + z * upZ;
+
+      // The axis is fixed during a stroke; otherwise it would reverse as the arm passes the vertical.
+      const stroke = strokeDetector.getCurrentStroke();
+      if (!stroke) {
+        pitchAxis.y = -forearmAxisSign * upZ;
+        pitchAxis.z = forearmAxisSign * upY;
       }
       strokeDetector.addVelocity(y * pitchAxis.y + z * pitchAxis.z, timeMs, intervalMs);
+      const isSameStroke = stroke !== null && stroke === strokeDetector.getCurrentStroke();
+      yawDeg = isSameStroke ? yawDeg + yawRadPerS * intervalMs * DEGREES_PER_MILLIRADIAN : 0;
     },
+    getCurrentStroke: strokeDetector.getCurrentStroke,
     reset: strokeDetector.reset,
   };
 }

@@ -13,13 +13,14 @@ export type ParametersByKind = Record<GestureKind, GestureParameters>;
 const DEFAULT_SNAP: GestureParameters = {
   peakThreshold: 8,
   angularVelocityThresholdRadPerS: 0,
+  maxAngleDeg: 0,
   minGapMs: 250,
   windowMinMs: null,
   windowMaxMs: null,
   // An abrupt rise and a fast decay, at the times in ENVELOPE_OFFSETS_MS.
-  templateVector: [0.03, 0.04, 0.08, 0.25, 0.55, 1, 0.7, 0.4, 0.2, 0.12],
+  templateVector: [0.03, 0.03, 0.03, 0.03, 0.04, 0.08, 0.25, 0.55, 1, 0.7, 0.4, 0.2, 0.12],
   minCorrelation: 0.7,
-  poseLimits: { turnDeg: 6, angularVelocityRadPerS: 1, noiseRatio: 0.25, windUpDeg: 10 },
+  poseLimits: { turnDeg: 6, angularVelocityRadPerS: 1, noiseRatio: 0.2, windUpDeg: 10 },
   wristRollMinDeg: 0,
   wristRollMaxDeg: 180,
 };
@@ -27,9 +28,10 @@ const DEFAULT_SNAP: GestureParameters = {
 const DEFAULT_FLICK: GestureParameters = {
   peakThreshold: 0,
   angularVelocityThresholdRadPerS: 3.5,
+  maxAngleDeg: 65,
   minGapMs: 100,
   windowMinMs: 60,
-  windowMaxMs: 450,
+  windowMaxMs: 400,
   templateVector: [0, 1, 0],
   minCorrelation: 0.85,
   poseLimits: { turnDeg: 6, angularVelocityRadPerS: 1, noiseRatio: 0.25, windUpDeg: 15 },
@@ -44,14 +46,15 @@ export const DEFAULT_PARAMETERS: ParametersByKind = {
   flick_down: DEFAULT_FLICK,
   rotate: {
     ...DEFAULT_FLICK,
-    angularVelocityThresholdRadPerS: 11,
+    angularVelocityThresholdRadPerS: 12,
+    maxAngleDeg: 270,
     minGapMs: 150,
     windowMinMs: 100,
     windowMaxMs: 1200,
     templateVector: [1, 0, 0],
     minCorrelation: 0.8,
     // Everyday motion is rarely this fast in both directions, so the pose can be less strict.
-    poseLimits: { turnDeg: 12, angularVelocityRadPerS: 3, noiseRatio: 0.15, windUpDeg: 60 },
+    poseLimits: { turnDeg: 30, angularVelocityRadPerS: 5, noiseRatio: 0.25, windUpDeg: 100 },
   },
 };
 

@@ -47,6 +47,7 @@ export function createGesturePipeline(
     onSnapCandidate: (candidate) => snapRecognizer.addCandidate(candidate),
     onMovementCandidate: (candidate) => movementRecognizer.addCandidate(candidate),
     onSnapSignal: (timeMs) => snapRecognizer.advanceTime(timeMs),
+    onPitchStroke: (timeMs, stroke) => movementRecognizer.advanceTime(timeMs, stroke),
     onGap: resetRecognizers,
   };
   let candidateDetector = createCandidateDetector(config.forearmAxisSign, candidateListener);

@@ -2,13 +2,13 @@ import type { GestureParameters } from './gestureParameters';
 import type { MovementCandidate, MovementFeatures } from './movementCandidate';
 import type { RejectionReason } from './pipelineTypes';
 import { isPoseSteady } from './poseMotion';
-import { getCosineSimilarity } from './similarity';
+import { getProjection } from './similarity';
 
 const MAX_HANGING_PITCH_DEG = -70;
 
 /** Returns the conditions on the strokes themselves that movement fails. */
 export function listStrokeFailures(
-  { peakRadPerS, durationMs, axisShares }: MovementFeatures,
+  { peakRadPerS, angleDeg, durationMs, axisShares }: MovementFeatures,
   parameters: GestureParameters,
 ): RejectionReason[] {
   const reasons: RejectionReason[] = [];
@@ -19,7 +19,8 @@ export function listStrokeFailures(
     reasons.push('too_slow');
   }
   if (
-    getCosineSimilarity(axisShares, parameters.templateVector) < parameters.minCorrelation ||
+    getProjection(axisShares, parameters.templateVector) < parameters.minCorrelation ||
+    angleDeg > parameters.maxAngleDeg ||
     durationMs < (parameters.windowMinMs ?? 0)
   ) {
     reasons.push('wrong_shape');

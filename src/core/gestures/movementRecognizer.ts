@@ -1,41 +1,55 @@
+import type { MovementKind } from '../model/trigger';
 import type { MovementCandidate } from './movementCandidate';
 import { listMovementFailures, listStrokeFailures } from './movementConditions';
 import type { GestureEvent } from './pipelineTypes';
 import { type RecognizerContext, REPEAT_WINDOW_MS } from './recognizerContext';
+import type { Stroke } from './strokeDetector';
 
 /** The arm can rest at the far end of a flick for this long before its return stroke. */
 const RETURN_WINDOW_MS = 2500;
+/** A flick follows its wind-up within this time, and goes farther by MIN_OVERSHOOT_RATIO. */
+const MAX_REVERSAL_MS = 70;
+const MIN_OVERSHOOT_RATIO = 1.15;
 
-interface RecognizedMovement extends MovementCandidate {
-  deviceId: string | null;
+/** A candidate that meets every condition, and the event that it fires. */
+interface Match extends MovementCandidate {
+  event: GestureEvent;
 }
 
 export interface MovementRecognizer {
   addCandidate(candidate: MovementCandidate): void;
+  /** Fires a flick that was held back as a possible wind-up, once no flick can follow it. */
+  advanceTime(timeMs: number, pitchStroke: Readonly<Stroke> | null): void;
 }
 
-/** Returns whether candidate starts nearer to the end of the previous flick than to its start. */
-function isDisplaced(candidate: MovementCandidate, previous: MovementCandidate): boolean {
-  const displacementDeg = previous.sign * (candidate.startPitchDeg - previous.startPitchDeg);
-  return displacementDeg > previous.angleDeg / 2;
+function getOppositeFlick({ kind }: MovementCandidate): MovementKind | null {
+  if (kind === 'rotate') return null;
+  return kind === 'flick_up' ? 'flick_down' : 'flick_up';
 }
 
+/** A return stroke starts nearer to the end of the previous flick than to its start. */
 function isReturnStroke(candidate: MovementCandidate, previous: MovementCandidate): boolean {
+  const endPitchDeg = previous.startPitchDeg + previous.sign * previous.angleDeg;
   return (
-    candidate.kind !== 'rotate' &&
-    previous.kind !== 'rotate' &&
-    candidate.kind !== previous.kind &&
+    candidate.kind === getOppositeFlick(previous) &&
     candidate.startMs - previous.endMs <= RETURN_WINDOW_MS &&
-    isDisplaced(candidate, previous)
+    previous.sign * (candidate.startPitchDeg - (previous.startPitchDeg + endPitchDeg) / 2) > 0
   );
 }
 
-/** Recognizes flicks and rotations, and tells their repetitions from their return strokes. */
+function isWindUp(stroke: MovementCandidate, next: MovementCandidate): boolean {
+  return (
+    next.kind === getOppositeFlick(stroke) && next.angleDeg >= MIN_OVERSHOOT_RATIO * stroke.angleDeg
+  );
+}
+
+/** Tells flicks and rotations from their wind-ups and return strokes, and counts repetitions. */
 export function createMovementRecognizer(
   context: RecognizerContext,
   onMovement: (gesture: GestureEvent, endMs: number) => void,
 ): MovementRecognizer {
-  let previous: RecognizedMovement | null = null;
+  let previous: Match | null = null;
+  let pending: Match | null = null;
 
   function createEvent(
     candidate: MovementCandidate,
@@ -51,7 +65,7 @@ export function createMovementRecognizer(
     if (previous?.kind !== candidate.kind) return null;
     if (candidate.startMs - previous.endMs > REPEAT_WINDOW_MS) return null;
     const event = createEvent(candidate, candidate.startMs, candidate.startPitchDeg);
-    return event.deviceId === previous.deviceId ? event : null;
+    return event.deviceId === previous.event.deviceId ? event : null;
   }
 
   function isPartOfPrevious(candidate: MovementCandidate): boolean {
@@ -60,26 +74,49 @@ export function createMovementRecognizer(
     return candidate.startMs - previous.endMs < minGapMs || isReturnStroke(candidate, previous);
   }
 
+  /** Only people who trained the opposite flick with a wind-up this large wait for the answer. */
+  function canBeWindUp(candidate: MovementCandidate): boolean {
+    const oppositeKind = getOppositeFlick(candidate);
+    if (!oppositeKind) return false;
+    return candidate.angleDeg <= context.getParameters()[oppositeKind].poseLimits.windUpDeg;
+  }
+
+  function fireMatch(match: Match): void {
+    pending = null;
+    previous = match;
+    onMovement(match.event, match.endMs);
+  }
+
+  function addCandidate(candidate: MovementCandidate): void {
+    const parameters = context.getParameters()[candidate.kind];
+    const repeatEvent = findRepeatEvent(candidate);
+    const event = repeatEvent ?? createEvent(candidate, candidate.onsetMs, candidate.pitchDeg);
+    const reasons = repeatEvent
+      ? listStrokeFailures(candidate, parameters)
+      : listMovementFailures(candidate, parameters);
+    if (!candidate.isComplete) reasons.push('no_return');
+    const [reason, ...otherReasons] = reasons;
+    const match = { ...candidate, event };
+
+    if (pending) fireMatch(!reason && isWindUp(pending, candidate) ? match : pending);
+    if (isPartOfPrevious(candidate)) return;
+
+    if (reason) {
+      // A stroke that fails several conditions is ordinary motion, not an attempt.
+      if (otherReasons.length === 0) context.listener.onRejectedAttempt?.({ ...event, reason });
+    } else if (canBeWindUp(candidate)) {
+      pending = match;
+    } else {
+      fireMatch(match);
+    }
+  }
+
   return {
-    addCandidate(candidate) {
-      if (isPartOfPrevious(candidate)) return;
-
-      const parameters = context.getParameters()[candidate.kind];
-      const repeatEvent = findRepeatEvent(candidate);
-      const event = repeatEvent ?? createEvent(candidate, candidate.onsetMs, candidate.pitchDeg);
-      const reasons = repeatEvent
-        ? listStrokeFailures(candidate, parameters)
-        : listMovementFailures(candidate, parameters);
-      if (!candidate.isComplete) reasons.push('no_return');
-
-      const [reason, ...otherReasons] = reasons;
-      if (!reason) {
-        previous = { ...candidate, deviceId: event.deviceId };
-        onMovement(event, candidate.endMs);
-      } else if (otherReasons.length === 0) {
-        // A stroke that fails several conditions is ordinary motion, not an attempt.
-        context.listener.onRejectedAttempt?.({ ...event, reason });
-      }
+    addCandidate,
+    advanceTime(timeMs, pitchStroke) {
+      if (!pending || timeMs - pending.endMs < MAX_REVERSAL_MS) return;
+      const isReversing = pitchStroke !== null && pitchStroke.sign !== pending.sign;
+      if (!isReversing) fireMatch(pending);
     },
   };
 }

@@ -6,6 +6,19 @@ export const POSE_END_MS = 100;
 /** With less history than this before the onset, as after a gap, the pose is unknown. */
 export const MIN_POSE_HISTORY_MS = 280;
 
+/**
+ * Multiplies the motion in pose by weight. A weak gesture resembles everyday motion more than a
+ * distinct one, so it gets a weight above 1 and needs a steadier pose to meet the same limits.
+ */
+export function applyPoseWeight(pose: PoseMotion, weight: number): PoseMotion {
+  return {
+    turnDeg: weight * pose.turnDeg,
+    angularVelocityRadPerS: weight * pose.angularVelocityRadPerS,
+    noiseRatio: pose.noiseRatio,
+    windUpDeg: weight * pose.windUpDeg,
+  };
+}
+
 export function isPoseSteady(pose: PoseMotion, limits: PoseMotion): boolean {
   return (
     pose.turnDeg <= limits.turnDeg &&

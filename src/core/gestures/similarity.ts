@@ -1,10 +1,10 @@
 import { sum } from 'simple-statistics';
 
-/** Returns the cosine of the angle between two vectors, or 0 when either has no length. */
-export function getCosineSimilarity(first: number[], second: number[]): number {
-  const lengthProduct = Math.hypot(...first) * Math.hypot(...second);
-  if (lengthProduct === 0) return 0;
-  return sum(first.map((value, index) => value * (second[index] ?? 0))) / lengthProduct;
+/** Returns the length of vector along direction, or 0 when direction has no length. */
+export function getProjection(vector: number[], direction: number[]): number {
+  const directionLength = Math.hypot(...direction);
+  if (directionLength === 0) return 0;
+  return sum(vector.map((value, index) => value * (direction[index] ?? 0))) / directionLength;
 }
 
 function subtractMean(values: number[]): number[] {
@@ -14,5 +14,7 @@ function subtractMean(values: number[]): number[] {
 
 /** Returns Pearson's correlation coefficient, or 0 when either series is constant or empty. */
 export function getCorrelation(first: number[], second: number[]): number {
-  return getCosineSimilarity(subtractMean(first), subtractMean(second));
+  const deviations = subtractMean(first);
+  const length = Math.hypot(...deviations);
+  return length === 0 ? 0 : getProjection(deviations, subtractMean(second)) / length;
 }

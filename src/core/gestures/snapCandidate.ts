@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { PoseMotion } from '../model/gestureProfile';
 import type { ForearmAxisSign } from '../sensors/samples';
 import {
@@ -6,17 +7,22 @@ import {
   measureRotation,
   type MotionHistory,
 } from './motionHistory';
-import { MIN_POSE_HISTORY_MS, POSE_END_MS, POSE_START_MS } from './poseMotion';
+import { applyPoseWeight, MIN_POSE_HISTORY_MS, POSE_END_MS, POSE_START_MS } from './poseMotion';
 import { type Spike, SPIKE_TAIL_MS } from './spikeDetector';
 
-const ENVELOPE_OFFSETS_MS = [-100, -80, -60, -40, -20, 0, 20, 40, 60, 80];
+const ENVELOPE_OFFSETS_MS = [-160, -140, -120, -100, -80, -60, -40, -20, 0, 20, 40, 60, 80];
 /** A bin spans at least one period of the wrist's ringing, so the envelope ignores its phase. */
 const ENVELOPE_BIN_RADIUS_MS = 15;
 /** Aiming adds almost nothing to the snap signal, so it must be quiet for longer than the pose. */
 const QUIET_START_MS = 700;
-/** A spike within a larger turn or roll is the watch shifting on the wrist during a movement. */
+/** The watch shifts on the wrist in a large turn, and at the start of one that is still fast. */
 const MAX_ROTATION_DEG = 35;
+const MAX_TAIL_RAD_PER_S = 5;
+const TAIL_START_MS = 50;
 const RISE_TIME_MS = 40;
+/** In m/s². Most everyday bumps that reach the default threshold stay under twice its value. */
+const DISTINCT_PEAK = 16;
+const MAX_POSE_WEIGHT = 2;
 
 export interface SnapFeatures {
   /** In m/s², on the high-passed acceleration. */
@@ -44,10 +50,22 @@ export function measureSnapCandidate(
   const poseEntry = history.accelerations.findEntry(poseEndMs);
   if (!poseEntry || !history.accelerations.findEntry(timeMs - MIN_POSE_HISTORY_MS)) return null;
 
-  const spikeRotation = measureRotation(history, poseEndMs, timeMs + SPIKE_TAIL_MS);
-  if (Math.max(spikeRotation.turnDeg, spikeRotation.rollDeg) > MAX_ROTATION_DEG) return null;
+  const endMs = timeMs + SPIKE_TAIL_MS;
+  const spikeRotation = measureRotation(history, poseEndMs, endMs);
+  if (
+    Math.max(spikeRotation.turnDeg, spikeRotation.rollDeg) > MAX_ROTATION_DEG ||
+    measureRotation(history, timeMs + TAIL_START_MS, endMs).peakRadPerS > MAX_TAIL_RAD_PER_S
+  ) {
+    return null;
+  }
 
   const poseRotation = measureRotation(history, timeMs - POSE_START_MS, poseEndMs);
+  const pose = {
+    turnDeg: poseRotation.turnDeg,
+    angularVelocityRadPerS: poseRotation.peakRadPerS,
+    noiseRatio: getMaxSnapSignal(history, timeMs - QUIET_START_MS, poseEndMs) / peak,
+    windUpDeg: spikeRotation.turnDeg,
+  };
   const getEnvelopeValue = (offsetMs: number): number => {
     const binStartMs = timeMs + offsetMs - ENVELOPE_BIN_RADIUS_MS;
     return getMaxSnapSignal(history, binStartMs, binStartMs + 2 * ENVELOPE_BIN_RADIUS_MS) / peak;
@@ -57,12 +75,7 @@ export function measureSnapCandidate(
     onsetMs: timeMs - RISE_TIME_MS,
     peak,
     envelope: ENVELOPE_OFFSETS_MS.map(getEnvelopeValue),
-    pose: {
-      turnDeg: poseRotation.turnDeg,
-      angularVelocityRadPerS: poseRotation.peakRadPerS,
-      noiseRatio: getMaxSnapSignal(history, timeMs - QUIET_START_MS, poseEndMs) / peak,
-      windUpDeg: spikeRotation.turnDeg,
-    },
+    pose: applyPoseWeight(pose, clamp(DISTINCT_PEAK / peak, 1, MAX_POSE_WEIGHT)),
     ...getAttitude(poseEntry, forearmAxisSign),
   };
 }

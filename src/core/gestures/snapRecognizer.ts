@@ -6,6 +6,8 @@ import { SPIKE_TAIL_MS } from './spikeDetector';
 
 /** A touch event reaches JavaScript up to this long after the finger has hit the screen. */
 const TOUCH_LATENCY_MS = 200;
+/** A spike of this share of the pending snap's peak that is not itself a snap cancels it. */
+const AMBIGUOUS_PEAK_RATIO = 0.4;
 
 interface FirstSnap extends GestureOnset {
   timeMs: number;
@@ -27,6 +29,7 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
   const { listener } = context;
   let pendingSnap: FirstSnap | null = null;
   let previousSnap: FirstSnap | null = null;
+  let firstPeak = 0;
   let windowStartMs = 0;
   let windowEndMs = -Infinity;
   let refractoryEndMs = -Infinity;
@@ -34,7 +37,15 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
 
   function addSecondSnap(firstSnap: FirstSnap, candidate: SnapCandidate): void {
     const { snap } = context.getParameters();
-    if (listSpikeFailures(candidate, snap).length > 0) return;
+    const [reason] = listSpikeFailures(candidate, snap);
+    if (reason) {
+      // Either a failed double snap or one bump among several; a single snap was not meant.
+      if (pendingSnap && candidate.peak >= AMBIGUOUS_PEAK_RATIO * firstPeak) {
+        discardSnapSince(firstSnap.timeMs);
+        listener.onRejectedAttempt?.({ ...firstSnap, kind: 'double_snap', reason });
+      }
+      return;
+    }
 
     if (pendingSnap && candidate.timeMs >= windowStartMs && candidate.timeMs <= windowEndMs) {
       pendingSnap = null;
@@ -68,6 +79,7 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
 
     const { snap, double_snap: doubleSnap } = context.getParameters();
     previousSnap = { ...onset, timeMs };
+    firstPeak = candidate.peak;
     windowStartMs = timeMs + (doubleSnap.windowMinMs ?? 0);
     windowEndMs = timeMs + (doubleSnap.windowMaxMs ?? 0);
     refractoryEndMs = Math.min(timeMs + snap.minGapMs, windowStartMs);

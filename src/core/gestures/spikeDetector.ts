@@ -1,7 +1,7 @@
 /** A spike is complete when no higher sample has followed its peak for this long. */
 export const SPIKE_TAIL_MS = 75;
 /** In m/s². Tremor and smooth arm movements stay below this level. */
-export const MIN_SPIKE_PEAK = 2;
+export const MIN_SPIKE_PEAK = 1.5;
 
 export interface Spike {
   timeMs: number;

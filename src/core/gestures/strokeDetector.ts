@@ -11,7 +11,8 @@ export interface Stroke {
 
 export interface StrokeDetector {
   addVelocity(velocityRadPerS: number, timeMs: number, intervalMs: number): void;
-  isInStroke(): boolean;
+  /** Returns the stroke in progress, which is updated in place. */
+  getCurrentStroke(): Readonly<Stroke> | null;
   reset(): void;
 }
 
@@ -43,7 +44,7 @@ export function createStrokeDetector(
       stroke.peakRadPerS = Math.max(stroke.peakRadPerS, speedRadPerS);
       stroke.angleDeg += speedRadPerS * intervalMs * DEGREES_PER_MILLIRADIAN;
     },
-    isInStroke: () => stroke !== null,
+    getCurrentStroke: () => stroke,
     reset() {
       stroke = null;
     },

@@ -8,6 +8,9 @@ import type { OrientationSample } from '../sensors/samples';
 import type { GestureOnset, PipelineConfig, PipelineListener } from './pipelineTypes';
 import { createSampleHistory } from './sampleHistory';
 
+/** Pointing gains nothing from more directions than a display has frames. */
+const MIN_ORIENTATION_INTERVAL_MS = 12;
+
 interface TargetEntry {
   timeMs: number;
   headingDeg: number;
@@ -46,7 +49,7 @@ export function createTargetTracker(
       if (!isFiniteOrientation(sample)) return;
       const { timeMs } = sample;
       if (timeMs < previousTimeMs - MAX_SAMPLE_INTERVAL_MS) history.clear();
-      else if (timeMs <= previousTimeMs) return;
+      else if (timeMs - previousTimeMs < MIN_ORIENTATION_INTERVAL_MS) return;
       previousTimeMs = timeMs;
 
       const forearmVector = getForearmVector(sample, config.forearmAxisSign);

@@ -7,7 +7,7 @@ const MAX_TEMPLATE_LENGTH = 64;
 
 export const templateVectorSchema = z.array(z.number()).max(MAX_TEMPLATE_LENGTH);
 
-/** How much the arm moved before a gesture. In each field, less is steadier. */
+/** How much the arm moved before a gesture, weighted up for a weak gesture. Less is steadier. */
 export const poseMotionSchema = z.object({
   /** The turn of the forearm axis from 400 to 100 ms before the onset. */
   turnDeg: z.number().nonnegative(),
@@ -28,6 +28,8 @@ export const gestureProfileSchema = z.object({
   peakThreshold: z.number().nonnegative(),
   /** 0 for a snap and a double snap. */
   angularVelocityThresholdRadPerS: z.number().nonnegative(),
+  /** The largest angle of a movement's first stroke. 0 for a snap and a double snap. */
+  maxAngleDeg: z.number().nonnegative(),
   /** The refractory period after the gesture. */
   minGapMs: z.int().nonnegative(),
   /** The range of a double snap's gap or of a movement's duration. Null for a snap. */

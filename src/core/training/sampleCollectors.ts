@@ -93,8 +93,8 @@ function createMovementCollector(kind: MovementKind): SampleCollector {
     addMovementCandidate(candidate) {
       if (candidate.kind !== kind || !candidate.isComplete) return;
       if (listMovementFailures(candidate, WIDEST_PARAMETERS[kind]).length > 0) return;
-      const { peakRadPerS, durationMs, axisShares, pose } = candidate;
-      sample = { type: 'movement', peakRadPerS, durationMs, axisShares, pose };
+      const { peakRadPerS, angleDeg, durationMs, axisShares, pose } = candidate;
+      sample = { type: 'movement', peakRadPerS, angleDeg, durationMs, axisShares, pose };
     },
     pollSample: () => sample,
   };

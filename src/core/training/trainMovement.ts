@@ -1,34 +1,51 @@
 import { median } from 'simple-statistics';
 
+import { clamp } from '../clamp';
 import { DEFAULT_PARAMETERS, type GestureParameters } from '../gestures/gestureParameters';
 import type { MovementFeatures } from '../gestures/movementCandidate';
 import { listMovementFailures } from '../gestures/movementConditions';
+import { getProjection } from '../gestures/similarity';
 import type { MovementKind } from '../model/trigger';
 import { countLeaveOneOutMatches, getMeanVector } from './sampleStatistics';
-import { WIDENING_FACTOR, widenPoseLimits, WIDEST_PARAMETERS } from './trainingLimits';
+import { widenPoseLimits, WIDEST_PARAMETERS } from './trainingLimits';
 import { MIN_VALID_SAMPLE_COUNT, type TrainingFit } from './trainingResult';
 import type { TrainingSample } from './trainingSample';
 
 /** People move less briskly in daily use than when they are prompted. */
 const THRESHOLD_TO_MEDIAN_RATIO = 0.6;
+/** Eight samples understate a person's range, so the limits extend past the most extreme one. */
+const STROKE_SIZE_MARGIN = 1.2;
+const CORRELATION_MARGIN = 0.2;
 
 function fitParameters(kind: MovementKind, movements: MovementFeatures[]): GestureParameters {
   const defaults = DEFAULT_PARAMETERS[kind];
   const widest = WIDEST_PARAMETERS[kind];
-  const medianPeakRadPerS = median(movements.map(({ peakRadPerS }) => peakRadPerS));
-  const maxDurationMs =
-    WIDENING_FACTOR * Math.max(...movements.map(({ durationMs }) => durationMs));
+  const peaksRadPerS = movements.map(({ peakRadPerS }) => peakRadPerS);
+  const anglesDeg = movements.map(({ angleDeg }) => angleDeg);
+  const durationsMs = movements.map(({ durationMs }) => durationMs);
+  const templateVector = getMeanVector(movements.map(({ axisShares }) => axisShares));
+  const correlations = movements.map(({ axisShares }) => getProjection(axisShares, templateVector));
   return {
     ...defaults,
     angularVelocityThresholdRadPerS: Math.max(
-      THRESHOLD_TO_MEDIAN_RATIO * medianPeakRadPerS,
+      THRESHOLD_TO_MEDIAN_RATIO * median(peaksRadPerS),
       widest.angularVelocityThresholdRadPerS,
     ),
-    windowMaxMs: Math.min(
-      Math.max(Math.round(maxDurationMs), defaults.windowMaxMs ?? 0),
-      widest.windowMaxMs ?? Infinity,
+    maxAngleDeg: clamp(
+      STROKE_SIZE_MARGIN * Math.max(...anglesDeg),
+      defaults.maxAngleDeg,
+      widest.maxAngleDeg,
     ),
-    templateVector: getMeanVector(movements.map(({ axisShares }) => axisShares)),
+    windowMaxMs: Math.max(
+      Math.round(STROKE_SIZE_MARGIN * Math.max(...durationsMs)),
+      defaults.windowMaxMs ?? 0,
+    ),
+    templateVector,
+    minCorrelation: clamp(
+      Math.min(...correlations) - CORRELATION_MARGIN,
+      widest.minCorrelation,
+      defaults.minCorrelation,
+    ),
     poseLimits: widenPoseLimits(kind, movements),
   };
 }

@@ -27,9 +27,12 @@ function getPeakPercentiles(
   };
 }
 
-/** Returns the range around the person's usual wrist roll that covers all of snaps. */
+/** Returns a range around the person's usual wrist roll. A single outlier does not extend it. */
 function fitWristRoll(snaps: Snap[]): Partial<GestureParameters> {
-  const rollsDeg = snaps.flatMap(({ wristRollDeg }) => wristRollDeg ?? []);
+  const rollsDeg = snaps
+    .flatMap(({ wristRollDeg }) => wristRollDeg ?? [])
+    .sort((first, second) => first - second)
+    .slice(1, -1);
   if (rollsDeg.length === 0) return {};
   const medianDeg = median(rollsDeg);
   return {

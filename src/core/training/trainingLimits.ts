@@ -5,7 +5,7 @@ import type { PoseMotion } from '../model/gestureProfile';
 import type { GestureKind } from '../model/trigger';
 
 /** A few samples understate a person's range, so a limit exceeds their maximum by this factor. */
-export const WIDENING_FACTOR = 1.5;
+const WIDENING_FACTOR = 1.5;
 
 const WIDEST_SNAP = {
   ...DEFAULT_PARAMETERS.snap,
@@ -17,8 +17,9 @@ const WIDEST_SNAP = {
 const WIDEST_FLICK = {
   ...DEFAULT_PARAMETERS.flick_up,
   angularVelocityThresholdRadPerS: 2,
+  maxAngleDeg: 110,
   windowMaxMs: 700,
-  minCorrelation: 0.6,
+  minCorrelation: 0.5,
   poseLimits: { turnDeg: 20, angularVelocityRadPerS: 3, noiseRatio: 0.6, windUpDeg: 90 },
 };
 
@@ -33,7 +34,7 @@ export const WIDEST_PARAMETERS: ParametersByKind = {
     angularVelocityThresholdRadPerS: 5,
     windowMaxMs: 1600,
     minCorrelation: 0.6,
-    poseLimits: { turnDeg: 30, angularVelocityRadPerS: 5, noiseRatio: 0.6, windUpDeg: 90 },
+    poseLimits: { turnDeg: 60, angularVelocityRadPerS: 10, noiseRatio: 0.6, windUpDeg: 180 },
   },
 };
 

@@ -30,6 +30,7 @@ export const trainingSampleSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('movement'),
     peakRadPerS: z.number().nonnegative(),
+    angleDeg: z.number().nonnegative(),
     durationMs: z.number().nonnegative(),
     axisShares: templateVectorSchema,
     pose: poseMotionSchema,
