@@ -15,3 +15,9 @@ jest.mock('../../src/phone/routeContext', () => {
   const { requireContext } = jest.requireActual('expo-router/internal/testing');
   return { routeContext: requireContext(`${__dirname}/../../src/app`) };
 });
+
+// Metro bundles this entry. The CommonJS build's worklets capture every react-native export.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
+// An icon whose font is not loaded sets state outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

@@ -18,6 +18,7 @@ export const zoneSchema = z
   })
   .refine((zone) => zone.pitchMinDeg < zone.pitchMaxDeg, {
     error: 'pitchMinDeg must be less than pitchMaxDeg',
+    path: ['pitchMinDeg'],
   });
 
 export type Zone = z.infer<typeof zoneSchema>;
