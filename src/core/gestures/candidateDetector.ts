@@ -16,13 +16,19 @@ import { measureSnapCandidate, type SnapCandidate } from './snapCandidate';
 import { createSpikeDetector, type Spike } from './spikeDetector';
 import type { Stroke } from './strokeDetector';
 
+const FAST_ROLL_RAD_PER_S = 10;
+
 export interface CandidateListener {
+  /** Spikes below this peak are skipped, which saves the cost of measuring them. */
+  getMinSpikePeak?(): number;
   onSnapCandidate(candidate: SnapCandidate): void;
   onMovementCandidate(candidate: MovementCandidate): void;
   /** Called last for each valid acceleration sample. */
-  onSnapSignal(timeMs: number, snapSignal: number): void;
+  onTimeAdvance(timeMs: number): void;
   /** Called last for each valid gyroscope sample, with the change of pitch in progress. */
   onPitchStroke?(timeMs: number, stroke: Readonly<Stroke> | null): void;
+  /** Called for each gyroscope sample in which the wrist rolls as fast as in a rotation. */
+  onFastRoll?(timeMs: number): void;
   /** Called when the accelerometer resumes after a gap. */
   onGap(): void;
 }
@@ -59,6 +65,7 @@ export function createCandidateDetector(
   let remainingSuppressionMs = 0;
 
   function handleSpike(spike: Spike): void {
+    if (spike.peak < (listener.getMinSpikePeak?.() ?? 0)) return;
     const candidate = measureSnapCandidate(spike, history, forearmAxisSign);
     if (candidate) listener.onSnapCandidate(candidate);
   }
@@ -106,7 +113,7 @@ export function createCandidateDetector(
     entry.gravityY = gravity.y;
     entry.gravityZ = gravity.z;
     spikeDetector.addSignal(snapSignal, timeMs);
-    listener.onSnapSignal(timeMs, snapSignal);
+    listener.onTimeAdvance(timeMs);
   }
 
   function addAngularVelocity(sample: VectorSample): void {
@@ -128,6 +135,7 @@ export function createCandidateDetector(
     entry.y = y;
     entry.z = z;
     gravityEstimator.addAngularVelocity(sample, intervalMs);
+    if (Math.abs(x) > FAST_ROLL_RAD_PER_S) listener.onFastRoll?.(timeMs);
     rotationDetector.addRollVelocity(forearmAxisSign * x, timeMs, intervalMs);
     flickDetector.addAngularVelocity(sample, intervalMs);
     listener.onPitchStroke?.(timeMs, flickDetector.getCurrentStroke());

@@ -7,10 +7,14 @@ import type {
   PipelineConfig,
   PipelineListener,
 } from './pipelineTypes';
-import { POSE_END_MS } from './poseMotion';
 import type { RecognizerContext } from './recognizerContext';
 import { createSnapRecognizer } from './snapRecognizer';
 import { createTargetTracker } from './targetTracker';
+
+/** A spike below this share of the threshold is not even reported as too soft. */
+const MIN_ATTEMPT_PEAK_RATIO = 0.3;
+/** A spike this shortly before a movement is the jerk that starts it, not a snap. */
+const MOVEMENT_JERK_MS = 250;
 
 /** An uncalibrated, untrained watch in an empty room. */
 export const DEFAULT_PIPELINE_CONFIG: PipelineConfig = {
@@ -44,17 +48,18 @@ export function createGesturePipeline(
   let snapRecognizer = createSnapRecognizer(context);
   let movementRecognizer = createMovementRecognizer(context, handleMovement);
   const candidateListener: CandidateListener = {
+    getMinSpikePeak: () => MIN_ATTEMPT_PEAK_RATIO * parameters.snap.peakThreshold,
     onSnapCandidate: (candidate) => snapRecognizer.addCandidate(candidate),
     onMovementCandidate: (candidate) => movementRecognizer.addCandidate(candidate),
-    onSnapSignal: (timeMs) => snapRecognizer.advanceTime(timeMs),
+    onTimeAdvance: (timeMs) => snapRecognizer.advanceTime(timeMs),
     onPitchStroke: (timeMs, stroke) => movementRecognizer.advanceTime(timeMs, stroke),
+    onFastRoll: (timeMs) => snapRecognizer.discardSnapSince(timeMs - MOVEMENT_JERK_MS),
     onGap: resetRecognizers,
   };
   let candidateDetector = createCandidateDetector(config.forearmAxisSign, candidateListener);
 
   function handleMovement(gesture: GestureEvent, endMs: number): void {
-    // The jerk that starts a movement can pass for a snap.
-    snapRecognizer.discardSnapSince(gesture.timeMs - POSE_END_MS);
+    snapRecognizer.discardSnapSince(gesture.timeMs - MOVEMENT_JERK_MS);
     if (gesture.deviceId !== null) targetTracker.retainDevice(gesture.deviceId, endMs);
     listener.onGesture(gesture);
   }

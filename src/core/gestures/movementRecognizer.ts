@@ -62,7 +62,9 @@ export function createMovementRecognizer(
 
   /** A repetition has no pose or wind-up of its own, so its onset is the start of its stroke. */
   function findRepeatEvent(candidate: MovementCandidate): GestureEvent | null {
-    if (previous?.kind !== candidate.kind) return null;
+    if (!previous || ![candidate.kind, getOppositeFlick(candidate)].includes(previous.kind)) {
+      return null;
+    }
     if (candidate.startMs - previous.endMs > REPEAT_WINDOW_MS) return null;
     const event = createEvent(candidate, candidate.startMs, candidate.startPitchDeg);
     return event.deviceId === previous.event.deviceId ? event : null;

@@ -70,7 +70,7 @@ export interface PipelineListener {
 }
 
 export interface GesturePipeline extends SensorSink {
-  /** Keeps the engagement and a pending snap, unless their device is absent from config. */
+  /** Keeps the engagement and a pending snap, unless their device or the axis sign changes. */
   configure(config: PipelineConfig): void;
   /** Ignores snaps from shortly before the latest sample until durationMs after it. */
   suppressSnaps(durationMs: number): void;

@@ -6,6 +6,13 @@ export const POSE_END_MS = 100;
 /** With less history than this before the onset, as after a gap, the pose is unknown. */
 export const MIN_POSE_HISTORY_MS = 280;
 
+export const STILL_POSE: PoseMotion = {
+  turnDeg: 0,
+  angularVelocityRadPerS: 0,
+  noiseRatio: 0,
+  windUpDeg: 0,
+};
+
 /**
  * Multiplies the motion in pose by weight. A weak gesture resembles everyday motion more than a
  * distinct one, so it gets a weight above 1 and needs a steadier pose to meet the same limits.

@@ -1,4 +1,5 @@
 import type { GestureOnset, RejectionReason } from './pipelineTypes';
+import { STILL_POSE } from './poseMotion';
 import { type RecognizerContext, REPEAT_WINDOW_MS } from './recognizerContext';
 import type { SnapCandidate } from './snapCandidate';
 import { listSnapFailures, listSpikeFailures } from './snapConditions';
@@ -59,10 +60,9 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
 
   function listFailures(candidate: SnapCandidate, deviceId: string | null): RejectionReason[] {
     const isRepeat =
-      previousSnap?.deviceId === deviceId &&
-      candidate.timeMs - previousSnap.timeMs <= REPEAT_WINDOW_MS;
-    // The previous snap is not noise. It has left the arm in place, so the other limits apply.
-    const pose = isRepeat ? { ...candidate.pose, noiseRatio: 0 } : candidate.pose;
+      previousSnap?.deviceId === deviceId && candidate.timeMs - windowEndMs <= REPEAT_WINDOW_MS;
+    // A repetition has no pose of its own; only the turn around its spike is checked.
+    const pose = isRepeat ? { ...STILL_POSE, windUpDeg: candidate.pose.windUpDeg } : candidate.pose;
     return listSnapFailures({ ...candidate, pose }, context.getParameters().snap);
   }
 

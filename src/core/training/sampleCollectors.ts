@@ -3,6 +3,7 @@ import type { MovementCandidate } from '../gestures/movementCandidate';
 import { listMovementFailures } from '../gestures/movementConditions';
 import type { SnapCandidate, SnapFeatures } from '../gestures/snapCandidate';
 import { listSnapFailures, listSpikeFailures } from '../gestures/snapConditions';
+import { MIN_SPIKE_PEAK } from '../gestures/spikeDetector';
 import type { MovementKind } from '../model/trigger';
 import { MAX_VALID_GAP_MS, MIN_VALID_GAP_MS } from './trainDoubleSnap';
 import { WIDEST_PARAMETERS } from './trainingLimits';
@@ -13,6 +14,8 @@ import type { TrainingSample } from './trainingSample';
 const SNAP_SELECTION_MS = 400;
 /** Longer than a valid gap, so that the second snap of a slow pair does not start a new pair. */
 const SECOND_SNAP_TIMEOUT_MS = MAX_VALID_GAP_MS + 400;
+/** A stroke this soon after the previous sample is that movement's rebound. */
+const REBOUND_MS = 200;
 const MAX_NON_SNAP_SPIKE_COUNT = 5;
 
 /** Builds the sample of one prompt from the candidates that follow it. */
@@ -20,7 +23,7 @@ export interface SampleCollector {
   addSnapCandidate?(candidate: SnapCandidate): void;
   addMovementCandidate?(candidate: MovementCandidate): void;
   /** Called for each acceleration sample. Returns the training sample once it is complete. */
-  pollSample(timeMs: number, snapSignal: number): TrainingSample | null;
+  pollSample(timeMs: number): TrainingSample | null;
 }
 
 function getSnapFeatures({ peak, envelope, pose, wristRollDeg }: SnapCandidate): SnapFeatures {
@@ -46,19 +49,22 @@ function createSnapCollector(): SampleCollector {
   };
 }
 
+/**
+ * Measures a non-snap as a snap is measured: by its spikes that start from a usable pose. A clap in
+ * full swing is stronger than any snap but can never fire, so it must not raise the threshold.
+ */
 function createNonSnapCollector(): SampleCollector {
   const spikes: SnapFeatures[] = [];
   let startMs: number | null = null;
-  let peak = 0;
   return {
     addSnapCandidate(candidate) {
       if (isSnapAttempt(candidate)) spikes.push(getSnapFeatures(candidate));
     },
-    pollSample(timeMs, snapSignal) {
+    pollSample(timeMs) {
       startMs ??= timeMs;
-      peak = Math.max(peak, snapSignal);
       if (timeMs - startMs < NON_SNAP_DURATION_MS) return null;
       spikes.sort((first, second) => second.peak - first.peak);
+      const peak = spikes[0]?.peak ?? MIN_SPIKE_PEAK;
       return { type: 'non_snap', peak, spikes: spikes.slice(0, MAX_NON_SNAP_SPIKE_COUNT) };
     },
   };
@@ -89,14 +95,19 @@ function createDoubleSnapCollector({ peakThreshold }: GestureParameters): Sample
 
 function createMovementCollector(kind: MovementKind): SampleCollector {
   let sample: TrainingSample | null = null;
+  let startMs = Infinity;
   return {
     addMovementCandidate(candidate) {
       if (candidate.kind !== kind || !candidate.isComplete) return;
+      if (candidate.startMs < startMs + REBOUND_MS) return;
       if (listMovementFailures(candidate, WIDEST_PARAMETERS[kind]).length > 0) return;
       const { peakRadPerS, angleDeg, durationMs, axisShares, pose } = candidate;
       sample = { type: 'movement', peakRadPerS, angleDeg, durationMs, axisShares, pose };
     },
-    pollSample: () => sample,
+    pollSample(timeMs) {
+      startMs = Math.min(startMs, timeMs);
+      return sample;
+    },
   };
 }
 

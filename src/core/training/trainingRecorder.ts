@@ -46,8 +46,8 @@ export function createTrainingRecorder(
   const candidateDetector = createCandidateDetector(forearmAxisSign, {
     onSnapCandidate: (candidate) => collector?.addSnapCandidate?.(candidate),
     onMovementCandidate: (candidate) => collector?.addMovementCandidate?.(candidate),
-    onSnapSignal(timeMs, snapSignal) {
-      const sample = collector?.pollSample(timeMs, snapSignal);
+    onTimeAdvance(timeMs) {
+      const sample = collector?.pollSample(timeMs);
       if (!sample) return;
       const sampleIndex = promptIndex;
       promptIndex += 1;
