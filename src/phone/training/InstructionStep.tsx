@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Icon, type IconName } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { removeProfile } from '../../core/home/profileEdits';
+import type { GestureKind } from '../../core/model/trigger';
+import { listTrainingPrompts } from '../../core/training/trainingPlan';
+import { useHomeStore } from '../runtime/PhoneRuntimeContext';
+import { useRetryableWrite } from '../shell/WriteRetryProvider';
+import { GestureAnimation } from './GestureAnimation';
+import { TrainingFrame } from './TrainingFrame';
+
+interface InstructionStepProps {
+  kind: GestureKind;
+  onStart: () => void;
+}
+
+export function InstructionStep({ kind, onStart }: InstructionStepProps): ReactElement {
+  const { t } = useTranslation();
+  const isTrained = useHomeStore(({ home }) => home.profiles.some((item) => item.kind === kind));
+  const countTip =
+    kind === 'snap'
+      ? t('training.instruction.snapCountTip')
+      : t('training.instruction.countTip', { sampleCount: listTrainingPrompts(kind).length });
+
+  return (
+    <TrainingFrame
+      step="instruction"
+      title={t(`training.instruction.${kind}.title`)}
+      description={t(`training.instruction.${kind}.description`)}
+      footer={<Button label={t('training.instruction.start')} size="large" onPress={onStart} />}
+    >
+      <GestureAnimation kind={kind} />
+      <Tip icon="locate-outline" text={t('training.instruction.poseTip')} />
+      <Tip icon="watch-outline" text={countTip} />
+      {isTrained && <ResetProfileButton kind={kind} />}
+    </TrainingFrame>
+  );
+}
+
+function Tip({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 px-1 pt-2">
+      <Icon name={icon} tone="primary" />
+      <Text variant="label" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function ResetProfileButton({ kind }: { kind: GestureKind }): ReactElement {
+  const { t } = useTranslation();
+  const updateHome = useHomeStore((state) => state.updateHome);
+  const runWrite = useRetryableWrite();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function resetProfile(): void {
+    setIsConfirming(false);
+    void runWrite(() => updateHome((home) => removeProfile(home, kind)));
+  }
+
+  return (
+    <>
+      <Button
+        label={t('training.reset.button')}
+        variant="text"
+        className="mt-2"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        title={t('training.reset.title')}
+        message={t('training.reset.message')}
+        confirmLabel={t('training.reset.confirm')}
+        onConfirm={resetProfile}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { GESTURE_KINDS, type GestureKind } from '../../core/model/trigger';
+import { trainProfile } from '../../core/training/trainProfile';
+import { useTrainingCapture, type TrainingCapture } from '../capture/useTrainingCapture';
+import { usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { InstructionStep } from './InstructionStep';
+import { RecordingStep } from './RecordingStep';
+import { ResultStep } from './ResultStep';
+import { RetryStep } from './RetryStep';
+
+export function TrainGestureScreen({ kindName }: { kindName: string }): ReactElement {
+  const kind = GESTURE_KINDS.find((gestureKind) => gestureKind === kindName) ?? null;
+  const [hasStarted, setHasStarted] = useState(false);
+  const capture = useTrainingCapture(hasStarted ? kind : null);
+
+  if (!kind) return <NotFoundScreen subject="route" />;
+  if (!hasStarted) return <InstructionStep kind={kind} onStart={() => setHasStarted(true)} />;
+  if (capture.status !== 'done') return <RecordingStep kind={kind} capture={capture} />;
+  return <FinishedRecording kind={kind} capture={capture} />;
+}
+
+interface FinishedRecordingProps {
+  kind: GestureKind;
+  capture: TrainingCapture;
+}
+
+/** Trains the profile once per recording, and reports the verdict to the watch. */
+function FinishedRecording({ kind, capture }: FinishedRecordingProps): ReactElement {
+  const { services } = usePhoneRuntime();
+  const [result] = useState(() => trainProfile(kind, capture.samples, services));
+
+  const reportVerdict = useEffectEvent(() => capture.finish(result.ok ? 'done' : 'try_again'));
+  useEffect(() => reportVerdict(), []);
+
+  if (!result.ok) return <RetryStep kind={kind} onRestart={capture.restart} />;
+  return <ResultStep result={result} onRestart={capture.restart} />;
+}
