@@ -4,6 +4,21 @@ import { startFakeHub, type FakeHubOptions } from '../../dev/fakeHub/startFakeHu
 import { SIMULATOR_PORT } from '../../dev/simulatorPort';
 import { createSimulatorDriver, type SimulatorDriver } from './simulatorDriver';
 
+/**
+ * Playwright scrolls even a clipped container to reach a control in a sheet that is still sliding
+ * in, which leaves the sheet displaced. No user can scroll such a container.
+ */
+function preventClippedScrolling() {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (!(target instanceof HTMLElement)) return;
+      if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+}
+
 /** Gives each test its own fake hub, and fails the test on an uncaught error in either app. */
 export const test = baseTest.extend<{ hubOptions: FakeHubOptions; simulator: SimulatorDriver }>({
   hubOptions: [{}, { option: true }],
@@ -13,6 +28,7 @@ export const test = baseTest.extend<{ hubOptions: FakeHubOptions; simulator: Sim
     page.on('pageerror', (error) => pageErrors.push(error));
     // Metro's sockets would reload the apps when a source file is saved during the test.
     await page.routeWebSocket(`ws://localhost:${SIMULATOR_PORT}/**`, () => undefined);
+    await page.addInitScript(preventClippedScrolling);
 
     await runTest(createSimulatorDriver(page, hub));
 
