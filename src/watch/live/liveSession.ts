@@ -16,6 +16,8 @@ import { startLiveSensing, type LiveSensing } from './liveSensing';
 
 export const IDLE_TIMEOUT_MS = 60_000;
 const TOUCH_SUPPRESSION_MS = 400;
+/** A touch event reaches JavaScript up to this long after its impact has passed for a snap. */
+const TOUCH_EVENT_DELAY_MS = 150;
 /** The motor starts late and rings on after the pattern ends. */
 const VIBRATION_MARGIN_MS = 120;
 
@@ -51,6 +53,7 @@ export function createLiveSession(runtime: WatchRuntime): LiveSession {
   const idleTimer = createRestartableTimer(clock);
   const directionListeners = new Set<(direction: Direction) => void>();
   let sensing: LiveSensing | null = null;
+  let lastSnapTimeMs = -Infinity;
   let isStarted = false;
   let isVisible = true;
 
@@ -60,6 +63,7 @@ export function createLiveSession(runtime: WatchRuntime): LiveSession {
     onFirstSnap: () => controller.showGesture('snap'),
     onGesture(gesture) {
       restartIdleTimer();
+      if (gesture.kind === 'snap') lastSnapTimeMs = clock.getTimeMs();
       controller.handleGesture(gesture);
     },
   };
@@ -138,7 +142,9 @@ export function createLiveSession(runtime: WatchRuntime): LiveSession {
     start,
     startTouch() {
       recordTouch();
-      controller.touchHandlers.startTouch();
+      // An instant snap cannot be discarded, so the touch that caused it must not act again.
+      if (clock.getTimeMs() - lastSnapTimeMs <= TOUCH_EVENT_DELAY_MS) controller.cancelTouch();
+      else controller.touchHandlers.startTouch();
     },
     endTouch() {
       recordTouch();
