@@ -1,10 +1,10 @@
 import { createDefaultMappings } from '../actions/defaultMappings';
 import { selectColorIndex } from '../home/deviceColors';
+import { createEmptyDevice } from '../home/deviceEdits';
 import { createEmptyRoom } from '../home/roomEdits';
 import { ZONE_COLOR_COUNT, type Device } from '../model/device';
 import type { RecordContext } from '../model/fields';
 import type { Home } from '../model/home';
-import { DEFAULT_ZONE } from '../model/zone';
 import { linkDeviceToEntity } from './entityLinks';
 import type { HubEntity } from './hubEntity';
 import { normalizeSearchText } from './normalizeSearchText';
@@ -28,19 +28,7 @@ export function createDeviceFromEntity(
   { roomId, isDemo }: ImportOptions,
   context: RecordContext,
 ): Device {
-  const unlinkedDevice: Device = {
-    ...DEFAULT_ZONE,
-    id: context.createId(),
-    roomId,
-    name: truncateName(entity.name),
-    entityId: null,
-    lastHubEntityId: null,
-    domain: 'other',
-    deviceClass: null,
-    enabled: true,
-    requiresHold: false,
-    colorIndex: 0,
-  };
+  const unlinkedDevice = createEmptyDevice(roomId, truncateName(entity.name), context);
   return linkDeviceToEntity(unlinkedDevice, entity, { isDemo });
 }
 
