@@ -11,6 +11,14 @@ function stopWatchRuntime({ page }: SimulatorDriver) {
   return page.evaluate(() => window.simulator.appStore.getState().watch!.runtime.dispose());
 }
 
+/** Each language variant starts a sync, which must fail at once for the state to hold. */
+function failPhoneSends({ page }: SimulatorDriver) {
+  return page.evaluate(() => {
+    const { watchLink } = window.simulator.appStore.getState().phone!.runtime.services;
+    watchLink.sendMessage = async () => ({ ok: false, errorCode: 'unreachable' });
+  });
+}
+
 function reportSensors({ page }: SimulatorDriver, sensorReport: SensorReport) {
   return page.evaluate(
     (report) => window.simulator.appStore.getState().watch!.runtime.reportSensors(report),
@@ -33,15 +41,17 @@ test('watch link before the first sync', async ({ simulator, capturePhone }) => 
   await simulator.setControls({ peerState: 'app_missing' });
   await capturePhone('watch-link-app-missing');
 
-  await stopWatchRuntime(simulator);
+  await failPhoneSends(simulator);
   await simulator.setControls({ peerState: 'reachable' });
-  await simulator.phone.getByText('Open Tino on the watch once').waitFor({ timeout: 60_000 });
   await capturePhone('watch-link-never-synced');
 });
 
 test('watch link after the first sync', async ({ simulator, capturePhone }) => {
   const { phone } = simulator;
-  await simulator.openApps({ home, route: '/watch-link' });
+  await simulator.openApps({ home });
+  await capturePhone('watch-link-status-bar');
+
+  await simulator.openRoute('/watch-link');
   await reportSensors(simulator, { availability: 'all', sampleRateHz: 200 });
   await capturePhone('watch-link-synced');
 
@@ -56,10 +66,11 @@ test('watch link after the first sync', async ({ simulator, capturePhone }) => {
 
   await stopWatchRuntime(simulator);
   await simulator.setControls({ peerState: 'reachable' });
-  await phone.getByRole('button', { name: 'Sync now' }).click({ timeout: 60_000 });
+  await phone.getByRole('button', { name: 'Sync now' }).click();
   await capturePhone('watch-link-syncing');
 
-  await phone.getByText('The watch didn’t confirm').waitFor({ timeout: 60_000 });
+  await failPhoneSends(simulator);
+  await phone.getByText('The watch didn’t confirm').waitFor();
   await capturePhone('watch-link-failed');
 
   await sendVersionNotice(simulator, PROTOCOL_VERSION - 1);

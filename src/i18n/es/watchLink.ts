@@ -4,7 +4,7 @@ export const watchLink: typeof english = {
   title: 'Conexión con el reloj',
   noWatch: 'Sin reloj',
   syncNow: 'Sincronizar ahora',
-  syncedAt: 'Sincronizado {{time}}',
+  syncedAt: 'Sincr. {{time}}',
   status: {
     no_watch: {
       label: 'Sin emparejar',

@@ -30,9 +30,15 @@ function DetailRow({ label, value, font = 'medium' }: DetailRowProps): ReactElem
 interface WatchDetailsProps {
   report: WatchReport;
   lastSyncAt: string | null;
+  /** False while the watch is out of reach, because losing the phone changes its route. */
+  isRouteKnown: boolean;
 }
 
-export function WatchDetails({ report, lastSyncAt }: WatchDetailsProps): ReactElement {
+export function WatchDetails({
+  report,
+  lastSyncAt,
+  isRouteKnown,
+}: WatchDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTime, formatNumber } = useFormatters();
   const timeMs = useCurrentTimeMs();
@@ -46,7 +52,9 @@ export function WatchDetails({ report, lastSyncAt }: WatchDetailsProps): ReactEl
           value={`${formatDay(lastSyncAt, timeMs)}, ${formatTime(lastSyncAt)}`}
         />
       )}
-      <DetailRow label={t('watchLink.details.route')} value={t(`watchLink.routes.${route}`)} />
+      {isRouteKnown && (
+        <DetailRow label={t('watchLink.details.route')} value={t(`watchLink.routes.${route}`)} />
+      )}
       <DetailRow
         label={t('watchLink.details.sensors')}
         value={t(`watchLink.sensors.${sensorAvailability ?? 'unknown'}`)}

@@ -53,11 +53,15 @@ export function WatchLinkScreen(): ReactElement {
         </View>
       </Card>
       <PendingWipeNotice />
-      {needsInstall && <InstallSteps isPaired={status === 'app_missing'} />}
+      <InstallSteps status={status} />
       {report && (
         <>
           <WatchNotices report={report} />
-          <WatchDetails report={report} lastSyncAt={lastSyncAt} />
+          <WatchDetails
+            report={report}
+            lastSyncAt={lastSyncAt}
+            isRouteKnown={status !== 'out_of_reach'}
+          />
           <WatchContents report={report} />
         </>
       )}
