@@ -1,7 +1,7 @@
 import type { Clock } from '../src/core/clock';
 import { MAX_PAYLOAD_BYTES, type PeerStatus, type WatchLink } from '../src/core/link/watchLink';
 
-export const FAKE_WATCH_NAME = 'Pixel Watch 3';
+const FAKE_WATCH_NAME = 'Pixel Watch 3';
 const FAKE_PHONE_NAME = 'Pixel 9';
 
 export type LinkSide = 'phone' | 'watch';

@@ -6,7 +6,7 @@ import { temperatureUnitSchema } from '../model/hubConnection';
 import { LANGUAGES } from '../model/settings';
 
 /** Everything that the watch takes from the phone, except the token. */
-export const snapshotSchema = z.object({
+const snapshotSchema = z.object({
   home: homeSchema,
   hub: z
     .object({

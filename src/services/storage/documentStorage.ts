@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Result } from '../../core/result';
 import type { KeyValueStorage } from '../serviceTypes';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const ARCHIVE_KEY_PREFIX = 'unreadable';
 
