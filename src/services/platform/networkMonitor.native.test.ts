@@ -1,4 +1,4 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 import { networkMonitor } from './networkMonitor';
 
@@ -21,13 +21,20 @@ it('reports no connection when the native query fails', async () => {
   expect(await networkMonitor.isConnected()).toBe(false);
 });
 
-it('reports the loss of the connection', () => {
+it.each([
+  ['reports the loss of Wi-Fi', NetworkStateType.NONE, false, [[false]]],
+  ['reports a change from Wi-Fi to Bluetooth', NetworkStateType.BLUETOOTH, true, [[true]]],
+  ['ignores a repeated event for Wi-Fi', NetworkStateType.WIFI, true, []],
+])('%s', (_description, type, isConnected, expectedCalls) => {
   const listener = jest.fn();
   networkMonitor.onConnectionChange(listener);
+  const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  emitState({ type: NetworkStateType.WIFI, isConnected: true });
+  listener.mockClear();
 
-  jest.mocked(addNetworkStateListener).mock.lastCall?.[0]({ isConnected: false });
+  emitState({ type, isConnected });
 
-  expect(listener).toHaveBeenCalledWith(false);
+  expect(listener.mock.calls).toEqual(expectedCalls);
 });
 
 it('removes the native listener on unsubscribe', () => {

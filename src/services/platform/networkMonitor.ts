@@ -16,7 +16,14 @@ export const networkMonitor: NetworkMonitor = {
     }
   },
   onConnectionChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(hasConnection(state)));
+    let previousState: NetworkState | null = null;
+    // Android also sends an event for each change of signal strength on the same network.
+    const subscription = addNetworkStateListener((state) => {
+      const isSameNetwork =
+        state.type === previousState?.type && state.isConnected === previousState?.isConnected;
+      previousState = state;
+      if (!isSameNetwork) listener(hasConnection(state));
+    });
     return () => subscription.remove();
   },
 };
