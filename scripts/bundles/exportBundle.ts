@@ -38,6 +38,7 @@ function readSources(sourceMapPath: string): Bundle['sources'] {
 export function exportBundle(projectRoot: string): Bundle {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tino-bundle-'));
   try {
+    // As in a Gradle release build, the source map takes the debug information out of the bytecode.
     const options = ['--platform', 'android', '--source-maps', '--output-dir', outputDirectory];
     if (!HAS_HERMES_COMPILER) options.push('--no-bytecode');
     runExpoCommand('cli', ['export', ...options], projectRoot);
