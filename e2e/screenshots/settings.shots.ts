@@ -40,7 +40,7 @@ test('disconnecting and deleting', async ({ simulator, capturePhone }) => {
   await phone.getByRole('button', { name: 'Disconnect hub' }).click();
   await capturePhone('settings-disconnect');
 
-  await simulator.setControls({ peerState: 'unreachable' });
+  await simulator.setControls({ peerState: 'out_of_reach' });
   await phone.getByRole('button', { name: 'Disconnect', exact: true }).click();
   await capturePhone('settings-pending-wipe');
 

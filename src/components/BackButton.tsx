@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 
-export function BackButton({ onPress = navigateBack }: { onPress?: () => void }): ReactElement {
+export function BackButton(): ReactElement {
   const { t } = useTranslation();
   return (
-    <IconButton icon="chevron-back" label={t('common.back')} variant="plain" onPress={onPress} />
+    <IconButton
+      icon="chevron-back"
+      label={t('common.back')}
+      variant="plain"
+      onPress={navigateBack}
+    />
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { applyOpacity } from '../theme/applyOpacity';
+import { getTintStyle } from '../theme/getTintStyle';
 import { useTheme } from '../theme/ThemeProvider';
-import { TINT_OPACITY } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -16,14 +15,11 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'muted', icon, className = '' }: BadgeProps): ReactElement {
-  const color = useTheme().getToneColor(tone);
+  const { scheme } = useTheme();
   return (
     <View
       className={`flex-row items-center gap-1 rounded-full border px-2 py-0.5 ${className}`}
-      style={{
-        backgroundColor: applyOpacity(color, TINT_OPACITY),
-        borderColor: applyOpacity(color, 0.24),
-      }}
+      style={getTintStyle(scheme, tone)}
     >
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Text variant="caption" font="medium" tone={tone} numberOfLines={1} className="shrink">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 
@@ -44,7 +46,10 @@ export function Dialog({
         className="flex-1 items-center justify-center p-6"
         style={{ marginTop: insets.top, marginBottom: bottomInset }}
       >
-        <View className="w-full max-w-sm shrink gap-4 rounded-sheet border border-outline-strong bg-surface p-5">
+        <View
+          className="w-full max-w-sm shrink gap-4 rounded-sheet border border-outline-strong p-5"
+          style={{ backgroundColor: colors.surfaceModal }}
+        >
           <ScrollView
             className="grow-0"
             contentContainerClassName="gap-3"

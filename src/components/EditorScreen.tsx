@@ -14,8 +14,6 @@ interface EditorScreenProps {
   actions?: ReactNode;
   /** Large buttons that stay visible below the content and above the keyboard. */
   footer?: ReactNode;
-  /** Defaults to navigateBack. */
-  onBack?: () => void;
   /** False gives children the remaining height without padding, for a FlashList. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -27,14 +25,13 @@ export function EditorScreen({
   subtitle,
   actions,
   footer,
-  onBack,
   isScrollable = true,
   children,
 }: EditorScreenProps): ReactElement {
   return (
     <ScreenFrame footer={footer}>
       <View className="min-h-16 flex-row items-center py-2 pl-1 pr-3">
-        <BackButton onPress={onBack} />
+        <BackButton />
         <View className="flex-1 pr-2">
           <Text role="heading" variant="title" numberOfLines={1}>
             {title}

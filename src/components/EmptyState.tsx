@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { applyOpacity } from '../theme/applyOpacity';
+import { getTintStyle } from '../theme/getTintStyle';
 import { useTheme } from '../theme/ThemeProvider';
+import type { Tone } from '../theme/tokens';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,10 +28,9 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
-  const color = useTheme().getToneColor(tone);
   return (
     <View className="grow items-center justify-center p-4">
-      {typeof icon === 'string' ? <RingedIcon name={icon} color={color} /> : icon}
+      {typeof icon === 'string' ? <RingedIcon name={icon} tone={tone} /> : icon}
       <Text role="heading" variant="title" className="mt-4 text-center">
         {title}
       </Text>
@@ -47,15 +47,16 @@ export function EmptyState({
   );
 }
 
-function RingedIcon({ name, color }: { name: IconName; color: string }): ReactElement {
+function RingedIcon({ name, tone }: { name: IconName; tone: Tone }): ReactElement {
+  const { backgroundColor, borderColor } = getTintStyle(useTheme().scheme, tone);
   return (
-    <View className="rounded-full border p-3" style={{ borderColor: applyOpacity(color, 0.1) }}>
-      <View className="rounded-full border p-3" style={{ borderColor: applyOpacity(color, 0.2) }}>
+    <View className="rounded-full border p-3" style={{ borderColor: backgroundColor }}>
+      <View className="rounded-full border p-3" style={{ borderColor, backgroundColor }}>
         <View
           className="h-16 w-16 items-center justify-center rounded-full"
-          style={{ backgroundColor: applyOpacity(color, 0.12) }}
+          style={{ backgroundColor }}
         >
-          <Icon name={name} size={30} color={color} />
+          <Icon name={name} size={30} tone={tone} />
         </View>
       </View>
     </View>

@@ -8,12 +8,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { TEXT_STYLES } from '../theme/tokens';
-import { BackButton } from './BackButton';
 import { MAX_DISPLAY_FONT_SCALE, Text } from './Text';
 
 const BAR_HEIGHT = 48;
 const COLLAPSED_TITLE_SCALE = 18 / TEXT_STYLES.display.fontSize;
-const BACK_BUTTON_OFFSET = 36;
 
 export interface LargeTitleProps {
   /** One line of at most about 18 characters. EditorScreen suits names that users type. */
@@ -21,7 +19,6 @@ export interface LargeTitleProps {
   subtitle?: string;
   /** IconButtons or a Badge at the end of the bar. */
   actions?: ReactNode;
-  hasBackButton?: boolean;
 }
 
 interface LargeTitleHeaderProps extends Omit<LargeTitleProps, 'subtitle'> {
@@ -37,7 +34,6 @@ function useTitleHeight(): number {
 export function LargeTitleHeader({
   title,
   actions,
-  hasBackButton = false,
   scrollOffset,
 }: LargeTitleHeaderProps): ReactElement {
   const collapseDistance = (BAR_HEIGHT + useTitleHeight()) / 2;
@@ -45,7 +41,6 @@ export function LargeTitleHeader({
     const progress = clamp(scrollOffset.get() / collapseDistance, 0, 1);
     return {
       transform: [
-        { translateX: hasBackButton ? progress * BACK_BUTTON_OFFSET : 0 },
         { translateY: -progress * collapseDistance },
         { scale: interpolate(progress, [0, 1], [1, COLLAPSED_TITLE_SCALE]) },
       ],
@@ -64,9 +59,7 @@ export function LargeTitleHeader({
           </Text>
         </Animated.View>
       </View>
-      <View className="flex-row items-center pl-1 pr-3" style={{ height: BAR_HEIGHT }}>
-        {hasBackButton && <BackButton />}
-        <View className="flex-1" />
+      <View className="flex-row items-center justify-end pr-3" style={{ height: BAR_HEIGHT }}>
         {actions}
       </View>
       <Animated.View style={dividerStyle}>

@@ -25,19 +25,13 @@ export function LargeTitleListScreen<Item>({
   title,
   subtitle,
   actions,
-  hasBackButton,
   listHeader,
   ...listProps
 }: LargeTitleListScreenProps<Item>): ReactElement {
   const { scrollOffset, handleScroll, contentPadding } = useLargeTitleScroll();
   return (
     <ScreenFrame>
-      <LargeTitleHeader
-        title={title}
-        actions={actions}
-        hasBackButton={hasBackButton}
-        scrollOffset={scrollOffset}
-      />
+      <LargeTitleHeader title={title} actions={actions} scrollOffset={scrollOffset} />
       <AnimatedFlashList
         {...listProps}
         onScroll={handleScroll}

@@ -7,21 +7,18 @@ import { ScreenFrame } from './ScreenFrame';
 import { useLargeTitleScroll } from './useLargeTitleScroll';
 
 interface LargeTitleScreenProps extends LargeTitleProps {
-  /** Large buttons below the content. Not for tab screens. */
-  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen with a collapsing title and an 8 dp gap between children. */
 export function LargeTitleScreen({
   subtitle,
-  footer,
   children,
   ...headerProps
 }: LargeTitleScreenProps): ReactElement {
   const { scrollOffset, handleScroll, contentPadding } = useLargeTitleScroll();
   return (
-    <ScreenFrame footer={footer}>
+    <ScreenFrame>
       <LargeTitleHeader {...headerProps} scrollOffset={scrollOffset} />
       <Animated.ScrollView
         onScroll={handleScroll}

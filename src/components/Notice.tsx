@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { applyOpacity } from '../theme/applyOpacity';
+import { getTintStyle } from '../theme/getTintStyle';
 import { useTheme } from '../theme/ThemeProvider';
-import { TINT_OPACITY } from '../theme/tokens';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -32,16 +31,13 @@ export function Notice({
   message,
   action,
 }: NoticeProps): ReactElement {
-  const color = useTheme().getToneColor(tone);
+  const { scheme } = useTheme();
   return (
     <View
       role={tone === 'warning' || tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
       className="flex-row gap-3 rounded-lg border px-3.5 py-3"
-      style={{
-        backgroundColor: applyOpacity(color, TINT_OPACITY),
-        borderColor: applyOpacity(color, 0.24),
-      }}
+      style={getTintStyle(scheme, tone)}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />
       <View className="flex-1 gap-0.5">

@@ -2,6 +2,8 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../theme/ThemeProvider';
+import { BottomFade } from './BottomFade';
 import { useBottomInset } from './useBottomInset';
 
 /** The height of the bars that float over a tab screen, safe area included; 0 outside the tabs. */
@@ -15,6 +17,7 @@ interface ScreenFrameProps {
 
 /** The background, safe areas and footer that every phone screen shares. */
 export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isTabScreen = useContext(TabOverlayHeightContext) > 0;
@@ -31,7 +34,8 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElemen
     >
       <View className="w-full max-w-2xl flex-1 self-center">
         {children}
-        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+        {footer ? <BottomFade color={colors.background} /> : null}
+        {footer ? <View className="gap-2 px-4 pb-3 pt-1">{footer}</View> : null}
       </View>
     </View>
   );

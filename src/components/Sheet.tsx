@@ -5,6 +5,8 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LONG_TIMING } from '../theme/motion';
+import { useTheme } from '../theme/ThemeProvider';
+import { BottomFade } from './BottomFade';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
@@ -47,6 +49,7 @@ function SheetPanel({
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -104,7 +107,8 @@ function SheetPanel({
               {children}
             </ScrollView>
           )}
-          {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
+          {footer ? <BottomFade color={colors.surfaceModal} /> : null}
+          {footer ? <View className="gap-2 px-4 pb-3 pt-1">{footer}</View> : null}
         </View>
       </BottomSheetView>
     </BottomSheet>
@@ -112,8 +116,12 @@ function SheetPanel({
 }
 
 function SheetBackground(): ReactElement {
+  const { colors } = useTheme();
   return (
-    <View className="absolute -inset-x-px inset-y-0 rounded-t-sheet border border-b-0 border-outline-strong bg-surface" />
+    <View
+      className="absolute -inset-x-px inset-y-0 rounded-t-sheet border border-b-0 border-outline-strong"
+      style={{ backgroundColor: colors.surfaceModal }}
+    />
   );
 }
 

@@ -46,14 +46,19 @@ export function SwipeableRow({
         .withTestId(gestureTestId)
         .activeOffsetX(-12)
         .failOffsetY([-12, 12])
-        .onStart(() => scheduleOnRN(setIsSwiping, true))
+        .onStart(() => {
+          'worklet';
+          scheduleOnRN(setIsSwiping, true);
+        })
         .onUpdate(({ translationX }) => {
+          'worklet';
           const wasPastThreshold = distance.get() >= THRESHOLD_DISTANCE;
           const isPastThreshold = -translationX >= THRESHOLD_DISTANCE;
           if (isPastThreshold !== wasPastThreshold) scheduleOnRN(playHaptic, 'swipe_threshold');
           distance.set(clamp(-translationX, 0, MAX_DISTANCE));
         })
         .onEnd(({ translationX }, isCompleted) => {
+          'worklet';
           if (isCompleted && -translationX >= THRESHOLD_DISTANCE) scheduleOnRN(handleAction);
           distance.set(withTiming(0, LONG_TIMING));
           scheduleOnRN(setIsSwiping, false);

@@ -33,7 +33,7 @@ export function TextField({
   const validBorderColor = isFocused ? colors.primary : colors.outlineStrong;
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5 pb-1">
       <Text variant="overline" tone="muted">
         {label}
       </Text>

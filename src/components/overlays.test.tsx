@@ -9,9 +9,6 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
-
 function pressAndroidBack(overlayTitle: string) {
   fireEvent(screen.getByLabelText(overlayTitle), 'requestClose');
 }

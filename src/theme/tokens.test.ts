@@ -1,17 +1,12 @@
 import { ZONE_COLOR_COUNT } from '../core/model/device';
-import { applyOpacity } from './applyOpacity';
-import { PALETTES, TINT_OPACITY, ZONE_COLORS } from './tokens';
+import { getTintStyle } from './getTintStyle';
+import { PALETTES, TONE_COLOR_NAMES, ZONE_COLORS } from './tokens';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
 
-const STATUS_COLOR_NAMES = ['primaryForeground', 'success', 'warning', 'error'] as const;
-const TEXT_COLOR_NAMES = [
-  'foreground',
-  'foregroundMuted',
-  'foregroundSubtle',
-  ...STATUS_COLOR_NAMES,
-] as const;
+const TINT_TONES = ['muted', 'primary', 'success', 'warning', 'error'] as const;
+const TEXT_COLOR_NAMES = Object.values(TONE_COLOR_NAMES).filter((name) => name !== 'onPrimary');
 
 /** Parses `#rrggbb`, `#rrggbbaa` and `rgba(r, g, b, a)`. */
 function parseColor(color: string) {
@@ -50,7 +45,7 @@ it('has one zone color for each colorIndex', () => {
 describe.each(['dark', 'light', 'watch'] as const)('the %s palette', (scheme) => {
   const palette = PALETTES[scheme];
 
-  describe.each(['background', 'surface', 'surfaceRaised', 'cardFill'] as const)(
+  describe.each(['background', 'surface', 'surfaceRaised', 'surfaceModal', 'cardFill'] as const)(
     'on %s',
     (fill) => {
       it.each(TEXT_COLOR_NAMES)('gives %s text a contrast of 4.5:1', (colorName) => {
@@ -71,9 +66,13 @@ describe.each(['dark', 'light', 'watch'] as const)('the %s palette', (scheme) =>
     expect(ratio).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  it.each(STATUS_COLOR_NAMES)('gives a %s badge on a card a contrast of 4.5:1', (colorName) => {
-    const color = palette[colorName];
-    const layers = [palette.background, palette.cardFill, applyOpacity(color, TINT_OPACITY)];
+  it.each(TINT_TONES)('gives a %s badge on a card a contrast of 4.5:1', (tone) => {
+    const color = palette[TONE_COLOR_NAMES[tone]];
+    const layers = [
+      palette.background,
+      palette.cardFill,
+      getTintStyle(scheme, tone).backgroundColor,
+    ];
 
     expect(getContrastRatio(color, layers)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });

@@ -7,6 +7,7 @@ const DARK_PALETTE = {
   surface: '#0c0f18',
   surfaceRaised: '#11162a',
   surfaceSelected: '#213059',
+  surfaceModal: '#0c0f18',
   cardFill: 'rgba(124, 146, 196, 0.05)',
   outline: 'rgba(124, 146, 196, 0.16)',
   outlineStrong: 'rgba(124, 146, 196, 0.34)',
@@ -31,6 +32,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     surface: '#eaeef7',
     surfaceRaised: '#dde4f2',
     surfaceSelected: '#c0d0f5',
+    surfaceModal: '#f4f6fb',
     cardFill: 'rgba(52, 74, 130, 0.06)',
     outline: 'rgba(52, 74, 130, 0.18)',
     outlineStrong: 'rgba(52, 74, 130, 0.32)',
@@ -79,9 +81,6 @@ export const TONE_COLOR_NAMES = {
 } satisfies Record<string, keyof Palette>;
 
 export type Tone = keyof typeof TONE_COLOR_NAMES;
-
-/** The opacity of a tone used as the fill behind text of the same tone. */
-export const TINT_OPACITY = 0.08;
 
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',

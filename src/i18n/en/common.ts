@@ -8,7 +8,6 @@ export const common = {
   delete: 'Delete',
   demo: 'Demo',
   done: 'Done',
-  moreOptions: 'More options',
   name: 'Name',
   notSet: 'Not set',
   save: 'Save',

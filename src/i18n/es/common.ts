@@ -10,7 +10,6 @@ export const common: typeof english = {
   delete: 'Eliminar',
   demo: 'Demo',
   done: 'Listo',
-  moreOptions: 'Más opciones',
   name: 'Nombre',
   notSet: 'Sin definir',
   save: 'Guardar',

@@ -117,7 +117,7 @@ describe('Disconnect hub', () => {
 
   it('warns beforehand when the watch is out of reach', async () => {
     const { link } = await renderSettings();
-    await act(async () => link.setPeerState('unreachable'));
+    await act(async () => link.setPeerState('out_of_reach'));
 
     await pressControl('button', /Disconnect hub/);
 
@@ -128,7 +128,7 @@ describe('Disconnect hub', () => {
 describe('Delete all data', () => {
   async function deleteAllDataWithoutWatch() {
     const apps = await renderSettings();
-    await act(async () => apps.link.setPeerState('unreachable'));
+    await act(async () => apps.link.setPeerState('out_of_reach'));
     await pressControl('button', /Delete all data/);
     await pressControl('button', 'Delete everything');
     await apps.advanceTime(0);

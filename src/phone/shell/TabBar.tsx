@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { SlidingIndicator } from '../../components/SlidingIndicator';
 import { Text } from '../../components/Text';
 import { useHaptics } from '../../components/useHaptics';
+import { useTheme } from '../../theme/ThemeProvider';
 
 const TABS = [
   { routeName: 'index', icon: 'home' },
@@ -17,7 +18,10 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
   const playHaptic = useHaptics();
+  // The primary color has enough contrast for text only on a dark surface.
+  const selectedColor = scheme === 'light' ? colors.primaryForeground : colors.primary;
   const selectedRouteName = state.routes[state.index]?.name;
   const selectedIndex = TABS.findIndex(({ routeName }) => routeName === selectedRouteName);
 
@@ -36,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <View className="-mt-px h-[3px] w-7 self-center rounded-full bg-primary" />
         </SlidingIndicator>
         {TABS.map(({ routeName, icon }, index) => {
-          const tone = index === selectedIndex ? 'primary' : 'subtle';
+          const color = index === selectedIndex ? selectedColor : colors.foregroundSubtle;
           const label = t(`shell.tabs.${routeName}`);
           return (
             <Pressable
@@ -47,11 +51,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               onPress={() => selectTab(routeName)}
               className="min-h-14 flex-1 items-center justify-center gap-0.5 pb-1 pt-2 active:opacity-pressed"
             >
-              <Icon name={icon} size={22} tone={tone} />
+              <Icon name={icon} size={22} color={color} />
               <Text
                 variant="footnote"
                 font="medium"
-                tone={tone}
+                style={{ color }}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

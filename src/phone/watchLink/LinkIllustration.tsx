@@ -3,8 +3,9 @@ import { ActivityIndicator, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
 import { Icon } from '../../components/Icon';
+import { getTintStyle } from '../../theme/getTintStyle';
 import { useTheme } from '../../theme/ThemeProvider';
-import { PALETTES, TINT_OPACITY, ZONE_COLORS } from '../../theme/tokens';
+import { PALETTES, ZONE_COLORS } from '../../theme/tokens';
 import { createArcPath, createSectorPath } from '../compass/compassGeometry';
 import { LINK_STATUS_STYLES, type LinkStatus } from './linkStatus';
 
@@ -96,7 +97,8 @@ interface LinkIllustrationProps {
 /** A phone and a watch, joined by a line that shows status. */
 export function LinkIllustration({ status, hasWatchData }: LinkIllustrationProps): ReactElement {
   const { tone, icon } = LINK_STATUS_STYLES[status];
-  const color = useTheme().getToneColor(tone);
+  const { scheme, getToneColor } = useTheme();
+  const color = getToneColor(tone);
 
   return (
     <View aria-hidden>
@@ -117,8 +119,7 @@ export function LinkIllustration({ status, hasWatchData }: LinkIllustrationProps
         </G>
         <Circle
           r={STATUS_RADIUS}
-          fill={color}
-          fillOpacity={TINT_OPACITY}
+          fill={getTintStyle(scheme, tone).backgroundColor}
           stroke={color}
           strokeWidth={1.5}
         />
