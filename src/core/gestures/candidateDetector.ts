@@ -16,7 +16,12 @@ import { measureSnapCandidate, type SnapCandidate } from './snapCandidate';
 import { createSpikeDetector, type Spike } from './spikeDetector';
 import type { Stroke } from './strokeDetector';
 
+/** Arm movement is slow, so only the snap signal is computed for every sample. */
+const MIN_GYROSCOPE_INTERVAL_MS = 6;
+const MIN_GRAVITY_INTERVAL_MS = 16;
 const FAST_ROLL_RAD_PER_S = 10;
+/** The square of a magnitude beyond the range of both sensors, in their own units. */
+const MAX_SQUARED_READING = 1000 ** 2;
 
 export interface CandidateListener {
   /** Spikes below this peak are skipped, which saves the cost of measuring them. */
@@ -41,10 +46,15 @@ export interface CandidateDetector {
   getSampleRateHz(): number | null;
 }
 
+/** The comparison is false for NaN. */
+function isValidReading({ timeMs, x, y, z }: VectorSample): boolean {
+  return Number.isFinite(timeMs) && x * x + y * y + z * z < MAX_SQUARED_READING;
+}
+
 /**
  * Turns raw samples into measured candidates, independently of any profile. Recognition and
  * training both read it, so a profile describes exactly what recognition later measures.
- * Non-finite, duplicate and late samples are dropped; a gap restarts the stream's state.
+ * Invalid, duplicate and late samples are dropped; a gap restarts the stream's state.
  */
 export function createCandidateDetector(
   forearmAxisSign: ForearmAxisSign,
@@ -61,6 +71,7 @@ export function createCandidateDetector(
   const flickDetector = createFlickDetector(gravity, forearmAxisSign, handleMovement);
   const rotationDetector = createRotationDetector(handleMovement);
   let accelerationTimeMs = -Infinity;
+  let gravityTimeMs = -Infinity;
   let angularVelocityTimeMs = -Infinity;
   let remainingSuppressionMs = 0;
 
@@ -77,7 +88,9 @@ export function createCandidateDetector(
   }
 
   function restartAcceleration(sample: VectorSample): void {
-    history.accelerations.clear();
+    history.snapSignals.clear();
+    history.gravities.clear();
+    gravityTimeMs = sample.timeMs;
     filterX.reset(sample.x);
     filterY.reset(sample.y);
     filterZ.reset(sample.z);
@@ -86,9 +99,18 @@ export function createCandidateDetector(
     listener.onGap();
   }
 
+  function updateGravity(sample: VectorSample): void {
+    gravityEstimator.addAcceleration(sample, sample.timeMs - gravityTimeMs);
+    gravityTimeMs = sample.timeMs;
+    const entry = history.gravities.appendEntry(gravityTimeMs);
+    entry.x = gravity.x;
+    entry.y = gravity.y;
+    entry.z = gravity.z;
+  }
+
   function addAcceleration(sample: VectorSample): void {
     const { timeMs, x, y, z } = sample;
-    if (!Number.isFinite(timeMs + x + y + z)) return;
+    if (!isValidReading(sample)) return;
     const intervalMs = timeMs - accelerationTimeMs;
     if (intervalMs <= 0 && intervalMs >= -MAX_SAMPLE_INTERVAL_MS) return;
     accelerationTimeMs = timeMs;
@@ -100,27 +122,25 @@ export function createCandidateDetector(
     const highPassX = filterX.filterValue(x, intervalMs);
     const highPassY = filterY.filterValue(y, intervalMs);
     const highPassZ = filterZ.filterValue(z, intervalMs);
-    let snapSignal = 0;
-    if (remainingSuppressionMs > 0) remainingSuppressionMs -= intervalMs;
-    else
-      snapSignal = Math.sqrt(highPassX * highPassX + highPassY * highPassY + highPassZ * highPassZ);
-    gravityEstimator.addAcceleration(sample, intervalMs);
+    let snapSignal = Math.sqrt(
+      highPassX * highPassX + highPassY * highPassY + highPassZ * highPassZ,
+    );
+    if (remainingSuppressionMs > 0) {
+      remainingSuppressionMs -= intervalMs;
+      snapSignal = 0;
+    }
+    if (timeMs - gravityTimeMs >= MIN_GRAVITY_INTERVAL_MS) updateGravity(sample);
     rateMeter.addInterval(intervalMs);
-
-    const entry = history.accelerations.appendEntry(timeMs);
-    entry.snapSignal = snapSignal;
-    entry.gravityX = gravity.x;
-    entry.gravityY = gravity.y;
-    entry.gravityZ = gravity.z;
+    history.snapSignals.appendEntry(timeMs).snapSignal = snapSignal;
     spikeDetector.addSignal(snapSignal, timeMs);
     listener.onTimeAdvance(timeMs);
   }
 
   function addAngularVelocity(sample: VectorSample): void {
     const { timeMs, x, y, z } = sample;
-    if (!Number.isFinite(timeMs + x + y + z)) return;
+    if (!isValidReading(sample)) return;
     const intervalMs = timeMs - angularVelocityTimeMs;
-    if (intervalMs <= 0 && intervalMs >= -MAX_SAMPLE_INTERVAL_MS) return;
+    if (intervalMs < MIN_GYROSCOPE_INTERVAL_MS && intervalMs >= -MAX_SAMPLE_INTERVAL_MS) return;
     angularVelocityTimeMs = timeMs;
     if (intervalMs < 0 || intervalMs > MAX_SAMPLE_INTERVAL_MS) {
       history.angularVelocities.clear();

@@ -33,7 +33,8 @@ export function createFlickDetector(
     if (stroke.peakRadPerS < MIN_PEAK_RAD_PER_S || stroke.angleDeg < MIN_ANGLE_DEG) return;
     if (Math.abs(yawDeg) > MAX_YAW_DEG) return;
     if (Math.abs(yawRadPerS) > MAX_FINAL_YAW_RATIO * stroke.peakRadPerS) return;
-    onMovement({ ...stroke, kind: stroke.sign > 0 ? 'flick_up' : 'flick_down', isComplete: true });
+    const kind = stroke.sign > 0 ? 'flick_up' : 'flick_down';
+    onMovement({ ...stroke, kind, isComplete: true, pauseMs: 0 });
   });
 
   return {

@@ -52,7 +52,6 @@ export const DEFAULT_PARAMETERS: ParametersByKind = {
     windowMinMs: 100,
     windowMaxMs: 1200,
     templateVector: [1, 0, 0],
-    minCorrelation: 0.8,
     // Everyday motion is rarely this fast in both directions, so the pose can be less strict.
     poseLimits: { turnDeg: 30, angularVelocityRadPerS: 5, noiseRatio: 0.25, windUpDeg: 100 },
   },

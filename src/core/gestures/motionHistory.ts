@@ -1,27 +1,22 @@
 import { DEGREES_PER_RADIAN } from '../pointing/angles';
-import type { ForearmAxisSign } from '../sensors/samples';
+import type { Vector } from '../pointing/vector';
+import type { ForearmAxisSign, VectorSample } from '../sensors/samples';
 import { createSampleHistory, type SampleHistory } from './sampleHistory';
 
-export interface AccelerationEntry {
+interface SnapSignalEntry {
   timeMs: number;
   /** The magnitude of the high-passed acceleration, in m/s². */
   snapSignal: number;
-  gravityX: number;
-  gravityY: number;
-  gravityZ: number;
 }
 
-export interface AngularVelocityEntry {
-  timeMs: number;
+interface AngularVelocityEntry extends VectorSample {
   intervalMs: number;
-  x: number;
-  y: number;
-  z: number;
 }
 
 /** The recent samples, from which a candidate gesture is measured after it has ended. */
 export interface MotionHistory {
-  accelerations: SampleHistory<AccelerationEntry>;
+  snapSignals: SampleHistory<SnapSignalEntry>;
+  gravities: SampleHistory<VectorSample>;
   angularVelocities: SampleHistory<AngularVelocityEntry>;
 }
 
@@ -45,24 +40,16 @@ const MAX_PITCH_WITH_ROLL_DEG = 70;
 
 export function createMotionHistory(): MotionHistory {
   return {
-    accelerations: createSampleHistory(() => ({
-      timeMs: 0,
-      snapSignal: 0,
-      gravityX: 0,
-      gravityY: 0,
-      gravityZ: 0,
-    })),
+    snapSignals: createSampleHistory(() => ({ timeMs: 0, snapSignal: 0 })),
+    gravities: createSampleHistory(() => ({ timeMs: 0, x: 0, y: 0, z: 0 })),
     angularVelocities: createSampleHistory(() => ({ timeMs: 0, intervalMs: 0, x: 0, y: 0, z: 0 })),
   };
 }
 
-export function getAttitude(
-  { gravityX, gravityY, gravityZ }: AccelerationEntry,
-  forearmAxisSign: ForearmAxisSign,
-): Attitude {
+export function getAttitude(gravity: Vector, forearmAxisSign: ForearmAxisSign): Attitude {
   const pitchDeg =
-    Math.atan2(forearmAxisSign * gravityX, Math.hypot(gravityY, gravityZ)) * DEGREES_PER_RADIAN;
-  const wristRollDeg = Math.abs(Math.atan2(gravityY, gravityZ)) * DEGREES_PER_RADIAN;
+    Math.atan2(forearmAxisSign * gravity.x, Math.hypot(gravity.y, gravity.z)) * DEGREES_PER_RADIAN;
+  const wristRollDeg = Math.abs(Math.atan2(gravity.y, gravity.z)) * DEGREES_PER_RADIAN;
   return {
     pitchDeg,
     wristRollDeg: Math.abs(pitchDeg) > MAX_PITCH_WITH_ROLL_DEG ? null : wristRollDeg,
@@ -93,7 +80,7 @@ export function measureRotation(history: MotionHistory, startMs: number, endMs: 
 }
 
 export function getMaxSnapSignal(history: MotionHistory, startMs: number, endMs: number): number {
-  return history.accelerations
+  return history.snapSignals
     .listEntries(startMs, endMs)
     .reduce((maxSignal, { snapSignal }) => Math.max(maxSignal, snapSignal), 0);
 }

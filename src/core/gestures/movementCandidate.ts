@@ -24,6 +24,8 @@ export interface Movement extends Stroke {
   kind: MovementKind;
   /** False for a rotation without a return stroke. */
   isComplete: boolean;
+  /** The time between a rotation's two strokes; 0 for a single stroke. */
+  pauseMs: number;
 }
 
 export interface MovementFeatures {
@@ -91,8 +93,8 @@ export function measureMovementCandidate(
 ): MovementCandidate | null {
   const { startMs, endMs, peakRadPerS } = movement;
   const onsetMs = findOnsetMs(history, startMs);
-  const onsetEntry = history.accelerations.findEntry(onsetMs);
-  const startEntry = history.accelerations.findEntry(startMs);
+  const onsetEntry = history.gravities.findEntry(onsetMs);
+  const startEntry = history.gravities.findEntry(startMs);
   const poseEntry = history.angularVelocities.findEntry(onsetMs - MIN_POSE_HISTORY_MS);
   if (!onsetEntry || !startEntry || !poseEntry) return null;
 

@@ -48,3 +48,8 @@ export function isArmRaiseOrDrop({
   const lowestPitchDeg = Math.min(startPitchDeg, startPitchDeg + sign * angleDeg);
   return kind !== 'rotate' && lowestPitchDeg < MAX_HANGING_PITCH_DEG;
 }
+
+/** Returns whether a stroke only undoes its wind-up. A flick goes on past the pose. */
+export function isReturnToPose({ kind, angleDeg, pose }: MovementCandidate): boolean {
+  return kind !== 'rotate' && pose.windUpDeg >= angleDeg;
+}

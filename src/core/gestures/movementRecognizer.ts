@@ -1,14 +1,14 @@
 import type { MovementKind } from '../model/trigger';
 import type { MovementCandidate } from './movementCandidate';
-import { listMovementFailures, listStrokeFailures } from './movementConditions';
-import type { GestureEvent } from './pipelineTypes';
+import { isReturnToPose, listMovementFailures, listStrokeFailures } from './movementConditions';
+import type { GestureEvent, RejectionReason } from './pipelineTypes';
 import { type RecognizerContext, REPEAT_WINDOW_MS } from './recognizerContext';
 import type { Stroke } from './strokeDetector';
 
 /** The arm can rest at the far end of a flick for this long before its return stroke. */
 const RETURN_WINDOW_MS = 2500;
 /** A flick follows its wind-up within this time, and goes farther by MIN_OVERSHOOT_RATIO. */
-const MAX_REVERSAL_MS = 70;
+const MAX_REVERSAL_MS = 90;
 const MIN_OVERSHOOT_RATIO = 1.15;
 
 /** A candidate that meets every condition, and the event that it fires. */
@@ -70,10 +70,14 @@ export function createMovementRecognizer(
     return event.deviceId === previous.event.deviceId ? event : null;
   }
 
-  function isPartOfPrevious(candidate: MovementCandidate): boolean {
-    if (!previous) return false;
-    const { minGapMs } = context.getParameters()[previous.kind];
-    return candidate.startMs - previous.endMs < minGapMs || isReturnStroke(candidate, previous);
+  /** Returns whether candidate belongs to match, and extends a rotation that keeps oscillating. */
+  function mergeCandidate(match: Match, candidate: MovementCandidate): boolean {
+    const { minGapMs } = context.getParameters()[match.kind];
+    if (candidate.startMs - match.endMs >= minGapMs) return isReturnStroke(candidate, match);
+    if (match.kind === 'rotate' && candidate.kind === 'rotate' && candidate.pauseMs < minGapMs) {
+      match.endMs = candidate.endMs;
+    }
+    return true;
   }
 
   /** Only people who trained the opposite flick with a wind-up this large wait for the answer. */
@@ -89,19 +93,24 @@ export function createMovementRecognizer(
     onMovement(match.event, match.endMs);
   }
 
-  function addCandidate(candidate: MovementCandidate): void {
+  function listFailures(candidate: MovementCandidate, isRepeat: boolean): RejectionReason[] {
     const parameters = context.getParameters()[candidate.kind];
-    const repeatEvent = findRepeatEvent(candidate);
-    const event = repeatEvent ?? createEvent(candidate, candidate.onsetMs, candidate.pitchDeg);
-    const reasons = repeatEvent
+    const reasons = isRepeat
       ? listStrokeFailures(candidate, parameters)
       : listMovementFailures(candidate, parameters);
+    if (!isRepeat && isReturnToPose(candidate)) reasons.push('wrong_shape');
     if (!candidate.isComplete) reasons.push('no_return');
-    const [reason, ...otherReasons] = reasons;
+    return reasons;
+  }
+
+  function addCandidate(candidate: MovementCandidate): void {
+    const repeatEvent = findRepeatEvent(candidate);
+    const event = repeatEvent ?? createEvent(candidate, candidate.onsetMs, candidate.pitchDeg);
+    const [reason, ...otherReasons] = listFailures(candidate, repeatEvent !== null);
     const match = { ...candidate, event };
 
     if (pending) fireMatch(!reason && isWindUp(pending, candidate) ? match : pending);
-    if (isPartOfPrevious(candidate)) return;
+    if (previous && mergeCandidate(previous, candidate)) return;
 
     if (reason) {
       // A stroke that fails several conditions is ordinary motion, not an attempt.

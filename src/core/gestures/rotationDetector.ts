@@ -5,7 +5,7 @@ const STROKE_EDGE_RAD_PER_S = 1.5;
 const MIN_STROKE_PEAK_RAD_PER_S = 4;
 const MIN_STROKE_ANGLE_DEG = 25;
 /** A twitch of the wrist can be as fast as a rotation, but neither of its strokes is this large. */
-const MIN_ROTATION_ANGLE_DEG = 45;
+const MIN_ROTATION_ANGLE_DEG = 50;
 const MAX_PAUSE_MS = 400;
 /** A stroke much smaller or slower than its neighbor is a wind-up or a rebound, not its pair. */
 const MIN_ANGLE_RATIO = 0.4;
@@ -47,6 +47,7 @@ export function createRotationDetector(onMovement: (movement: Movement) => void)
       ...firstStroke,
       kind: 'rotate',
       isComplete: true,
+      pauseMs: stroke.startMs - firstStroke.endMs,
       endMs: stroke.endMs,
       peakRadPerS: Math.max(firstStroke.peakRadPerS, stroke.peakRadPerS),
     });
@@ -58,7 +59,8 @@ export function createRotationDetector(onMovement: (movement: Movement) => void)
       const stroke = previousStroke;
       if (stroke && timeMs - stroke.endMs > MAX_PAUSE_MS && !strokeDetector.getCurrentStroke()) {
         previousStroke = null;
-        if (!isPreviousPaired) onMovement({ ...stroke, kind: 'rotate', isComplete: false });
+        if (!isPreviousPaired)
+          onMovement({ ...stroke, kind: 'rotate', isComplete: false, pauseMs: 0 });
       }
     },
     reset() {

@@ -23,6 +23,8 @@ const RISE_TIME_MS = 40;
 /** In m/s². Most everyday bumps that reach the default threshold stay under twice its value. */
 const DISTINCT_PEAK = 16;
 const MAX_POSE_WEIGHT = 2;
+/** A snap has decayed below this share of its peak by the time that another can follow. */
+const MAX_DECAY_RATIO = 0.3;
 
 export interface SnapFeatures {
   /** In m/s², on the high-passed acceleration. */
@@ -47,8 +49,8 @@ export function measureSnapCandidate(
   forearmAxisSign: ForearmAxisSign,
 ): SnapCandidate | null {
   const poseEndMs = timeMs - POSE_END_MS;
-  const poseEntry = history.accelerations.findEntry(poseEndMs);
-  if (!poseEntry || !history.accelerations.findEntry(timeMs - MIN_POSE_HISTORY_MS)) return null;
+  const poseEntry = history.gravities.findEntry(poseEndMs);
+  if (!poseEntry || !history.gravities.findEntry(timeMs - MIN_POSE_HISTORY_MS)) return null;
 
   const endMs = timeMs + SPIKE_TAIL_MS;
   const spikeRotation = measureRotation(history, poseEndMs, endMs);
@@ -78,4 +80,14 @@ export function measureSnapCandidate(
     pose: applyPoseWeight(pose, clamp(DISTINCT_PEAK / peak, 1, MAX_POSE_WEIGHT)),
     ...getAttitude(poseEntry, forearmAxisSign),
   };
+}
+
+/** Removes firstSnap from the envelope of candidate, unless candidate is only its decay. */
+export function isolateSecondSnap(candidate: SnapCandidate, firstSnap: Spike): SnapCandidate {
+  if (candidate.peak < MAX_DECAY_RATIO * firstSnap.peak) return candidate;
+  const decayEndOffsetMs = firstSnap.timeMs + SPIKE_TAIL_MS - candidate.timeMs;
+  const envelope = ENVELOPE_OFFSETS_MS.map((offsetMs, index) =>
+    offsetMs < decayEndOffsetMs ? 0 : (candidate.envelope[index] ?? 0),
+  );
+  return { ...candidate, envelope };
 }

@@ -15,17 +15,20 @@ export function listSpikeFailures(
   return reasons;
 }
 
+export type WristRollRange = Pick<GestureParameters, 'wristRollMinDeg' | 'wristRollMaxDeg'>;
+
+export function isWristRollInRange({ wristRollDeg }: SnapFeatures, range: WristRollRange): boolean {
+  if (wristRollDeg === null) return true;
+  return wristRollDeg >= range.wristRollMinDeg && wristRollDeg <= range.wristRollMaxDeg;
+}
+
 /** Returns every condition that snap fails, those on its pose included. */
 export function listSnapFailures(
   snap: SnapFeatures,
   parameters: GestureParameters,
 ): RejectionReason[] {
-  const { poseLimits, wristRollMinDeg, wristRollMaxDeg } = parameters;
-  const { pose, wristRollDeg } = snap;
   const reasons = listSpikeFailures(snap, parameters);
-  if (!isPoseSteady(pose, poseLimits)) reasons.push('arm_moving');
-  if (wristRollDeg !== null && (wristRollDeg < wristRollMinDeg || wristRollDeg > wristRollMaxDeg)) {
-    reasons.push('wrist_turned');
-  }
+  if (!isPoseSteady(snap.pose, parameters.poseLimits)) reasons.push('arm_moving');
+  if (!isWristRollInRange(snap, parameters)) reasons.push('wrist_turned');
   return reasons;
 }

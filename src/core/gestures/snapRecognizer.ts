@@ -1,7 +1,7 @@
 import type { GestureOnset, RejectionReason } from './pipelineTypes';
 import { STILL_POSE } from './poseMotion';
 import { type RecognizerContext, REPEAT_WINDOW_MS } from './recognizerContext';
-import type { SnapCandidate } from './snapCandidate';
+import { isolateSecondSnap, type SnapCandidate } from './snapCandidate';
 import { listSnapFailures, listSpikeFailures } from './snapConditions';
 import { SPIKE_TAIL_MS } from './spikeDetector';
 
@@ -34,11 +34,13 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
   let windowStartMs = 0;
   let windowEndMs = -Infinity;
   let refractoryEndMs = -Infinity;
+  let rejectionTimeMs = -Infinity;
   let latestTimeMs = -Infinity;
 
   function addSecondSnap(firstSnap: FirstSnap, candidate: SnapCandidate): void {
     const { snap } = context.getParameters();
-    const [reason] = listSpikeFailures(candidate, snap);
+    const secondSnap = isolateSecondSnap(candidate, { timeMs: firstSnap.timeMs, peak: firstPeak });
+    const [reason] = listSpikeFailures(secondSnap, snap);
     if (reason) {
       // Either a failed double snap or one bump among several; a single snap was not meant.
       if (pendingSnap && candidate.peak >= AMBIGUOUS_PEAK_RATIO * firstPeak) {
@@ -66,14 +68,20 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
     return listSnapFailures({ ...candidate, pose }, context.getParameters().snap);
   }
 
+  function reportRejection(snap: FirstSnap, [reason, ...otherReasons]: RejectionReason[]): void {
+    // A weak spike that also fails another condition is ordinary motion, not an attempt.
+    if (!reason || (reason === 'too_soft' && otherReasons.length > 0)) return;
+    if (snap.timeMs - rejectionTimeMs < context.getParameters().snap.minGapMs) return;
+    rejectionTimeMs = snap.timeMs;
+    listener.onRejectedAttempt?.({ ...snap, kind: 'snap', reason });
+  }
+
   function addFirstSnap(candidate: SnapCandidate): void {
     const { timeMs } = candidate;
     const onset = context.getOnset(candidate.onsetMs, candidate.pitchDeg);
-    const [reason, ...otherReasons] = listFailures(candidate, onset.deviceId);
-    if (reason) {
-      // A weak spike that also fails another condition is ordinary motion, not an attempt.
-      const isAttempt = reason !== 'too_soft' || otherReasons.length === 0;
-      if (isAttempt) listener.onRejectedAttempt?.({ ...onset, timeMs, kind: 'snap', reason });
+    const reasons = listFailures(candidate, onset.deviceId);
+    if (reasons.length > 0) {
+      reportRejection({ ...onset, timeMs }, reasons);
       return;
     }
 

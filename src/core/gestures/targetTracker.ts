@@ -46,10 +46,12 @@ export function createTargetTracker(
 
   return {
     addOrientation(sample) {
-      if (!isFiniteOrientation(sample)) return;
       const { timeMs } = sample;
-      if (timeMs < previousTimeMs - MAX_SAMPLE_INTERVAL_MS) history.clear();
-      else if (timeMs - previousTimeMs < MIN_ORIENTATION_INTERVAL_MS) return;
+      const intervalMs = timeMs - previousTimeMs;
+      const hasClockRestarted = intervalMs < -MAX_SAMPLE_INTERVAL_MS;
+      if (intervalMs < MIN_ORIENTATION_INTERVAL_MS && !hasClockRestarted) return;
+      if (!isFiniteOrientation(sample)) return;
+      if (hasClockRestarted) history.clear();
       previousTimeMs = timeMs;
 
       const forearmVector = getForearmVector(sample, config.forearmAxisSign);

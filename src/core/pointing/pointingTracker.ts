@@ -8,7 +8,7 @@ import {
 export const DWELL_MS = 300;
 /** A longer interval between two samples of one stream is a gap in the data. */
 export const MAX_SAMPLE_INTERVAL_MS = 250;
-export const RETENTION_MS = 1500;
+const RETENTION_MS = 1500;
 const HYSTERESIS_DEG = 2;
 
 export interface Engagement {

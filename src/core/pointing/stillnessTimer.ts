@@ -1,7 +1,7 @@
 import { MAX_SAMPLE_INTERVAL_MS } from './pointingTracker';
 import { addVectors, getAngleBetweenDeg, scaleVector, type Vector, ZERO_VECTOR } from './vector';
 
-export const STILLNESS_DURATION_MS = 1000;
+const STILLNESS_DURATION_MS = 1000;
 
 export interface Stillness {
   /** The still time as a share of STILLNESS_DURATION_MS, in the range [0, 1]. */

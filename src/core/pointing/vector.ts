@@ -39,12 +39,6 @@ export function getMagnitude({ x, y, z }: Vector): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
-/** Returns the unit vector along vector, or the zero vector when vector has no length. */
-export function normalizeVector(vector: Vector): Vector {
-  const magnitude = getMagnitude(vector);
-  return magnitude === 0 ? ZERO_VECTOR : scaleVector(vector, 1 / magnitude);
-}
-
 export function getAngleBetweenDeg(first: Vector, second: Vector): number {
   const crossMagnitude = getMagnitude(getCrossProduct(first, second));
   return Math.atan2(crossMagnitude, getDotProduct(first, second)) * DEGREES_PER_RADIAN;

@@ -2,7 +2,7 @@ import type { ForearmAxisSign, SensorSink } from '../sensors/samples';
 import type { Recording } from './recording';
 
 /** About 400 KB of CSV at the highest sensor rates. */
-export const MAX_RECORDING_DURATION_MS = 20_000;
+const MAX_RECORDING_DURATION_MS = 20_000;
 
 export interface RecordingBuffer extends SensorSink {
   /** Returns a copy of the last maxDurationMs of each stream. */

@@ -1,7 +1,11 @@
 import type { GestureParameters } from '../gestures/gestureParameters';
 import type { MovementCandidate } from '../gestures/movementCandidate';
-import { listMovementFailures } from '../gestures/movementConditions';
-import type { SnapCandidate, SnapFeatures } from '../gestures/snapCandidate';
+import { isReturnToPose, listMovementFailures } from '../gestures/movementConditions';
+import {
+  isolateSecondSnap,
+  type SnapCandidate,
+  type SnapFeatures,
+} from '../gestures/snapCandidate';
 import { listSnapFailures, listSpikeFailures } from '../gestures/snapConditions';
 import { MIN_SPIKE_PEAK } from '../gestures/spikeDetector';
 import type { MovementKind } from '../model/trigger';
@@ -80,10 +84,10 @@ function createDoubleSnapCollector({ peakThreshold }: GestureParameters): Sample
         if (isSnapAttempt(candidate)) firstSnap = candidate;
         return;
       }
-      // The decay of the first snap is highest at its start; a second snap is a new maximum.
-      const isNewPeak = listSpikeFailures(candidate, WIDEST_PARAMETERS.snap).length === 0;
+      const secondSnap = isolateSecondSnap(candidate, firstSnap);
+      if (listSpikeFailures(secondSnap, WIDEST_PARAMETERS.snap).length > 0) return;
       const elapsedMs = Math.round(candidate.timeMs - firstSnap.timeMs);
-      if (isNewPeak && elapsedMs >= MIN_VALID_GAP_MS) gapMs = elapsedMs;
+      if (elapsedMs >= MIN_VALID_GAP_MS) gapMs = elapsedMs;
     },
     pollSample(timeMs) {
       if (!firstSnap) return null;
@@ -98,7 +102,7 @@ function createMovementCollector(kind: MovementKind): SampleCollector {
   let startMs = Infinity;
   return {
     addMovementCandidate(candidate) {
-      if (candidate.kind !== kind || !candidate.isComplete) return;
+      if (candidate.kind !== kind || !candidate.isComplete || isReturnToPose(candidate)) return;
       if (candidate.startMs < startMs + REBOUND_MS) return;
       if (listMovementFailures(candidate, WIDEST_PARAMETERS[kind]).length > 0) return;
       const { peakRadPerS, angleDeg, durationMs, axisShares, pose } = candidate;

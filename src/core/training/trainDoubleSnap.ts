@@ -11,7 +11,7 @@ export const MAX_VALID_GAP_MS = 800;
 const MIN_RELIABLE_WINDOW_MS = 100;
 const NARROW_WINDOW_QUALITY_FACTOR = 0.5;
 
-export function isValidGap(gapMs: number | null): gapMs is number {
+function isValidGap(gapMs: number | null): gapMs is number {
   return gapMs !== null && gapMs >= MIN_VALID_GAP_MS && gapMs <= MAX_VALID_GAP_MS;
 }
 

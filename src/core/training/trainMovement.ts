@@ -12,7 +12,7 @@ import { MIN_VALID_SAMPLE_COUNT, type TrainingFit } from './trainingResult';
 import type { TrainingSample } from './trainingSample';
 
 /** People move less briskly in daily use than when they are prompted. */
-const THRESHOLD_TO_MEDIAN_RATIO = 0.6;
+const THRESHOLD_TO_MEDIAN_RATIO = 0.65;
 /** Eight samples understate a person's range, so the limits extend past the most extreme one. */
 const STROKE_SIZE_MARGIN = 1.2;
 const CORRELATION_MARGIN = 0.2;

@@ -1,7 +1,12 @@
 import { median, quantile } from 'simple-statistics';
 
 import { DEFAULT_PARAMETERS, type GestureParameters } from '../gestures/gestureParameters';
-import { listSnapFailures } from '../gestures/snapConditions';
+import {
+  isWristRollInRange,
+  listSnapFailures,
+  type WristRollRange,
+} from '../gestures/snapConditions';
+import { MIN_SPIKE_PEAK } from '../gestures/spikeDetector';
 import { countLeaveOneOutMatches, getMeanVector } from './sampleStatistics';
 import { widenPoseLimits } from './trainingLimits';
 import { MIN_VALID_SAMPLE_COUNT, type TrainingFit } from './trainingResult';
@@ -17,23 +22,34 @@ function listPeaks(samples: { peak: number }[]): number[] {
   return samples.map(({ peak }) => peak);
 }
 
+/** A spike at a wrist roll that the profile rejects cannot fire, so it is not a non-snap's peak. */
+function listNonSnapPeaks(snaps: Snap[], nonSnaps: NonSnap[]): number[] {
+  const range = fitWristRoll(snaps);
+  return nonSnaps.map(({ spikes }) =>
+    Math.max(
+      MIN_SPIKE_PEAK,
+      ...listPeaks(spikes.filter((spike) => isWristRollInRange(spike, range))),
+    ),
+  );
+}
+
 function getPeakPercentiles(
   snaps: Snap[],
   nonSnaps: NonSnap[],
 ): { snapP10: number; nonSnapP90: number } {
   return {
     snapP10: quantile(listPeaks(snaps), 0.1),
-    nonSnapP90: quantile(listPeaks(nonSnaps), 0.9),
+    nonSnapP90: quantile(listNonSnapPeaks(snaps, nonSnaps), 0.9),
   };
 }
 
 /** Returns a range around the person's usual wrist roll. A single outlier does not extend it. */
-function fitWristRoll(snaps: Snap[]): Partial<GestureParameters> {
+function fitWristRoll(snaps: Snap[]): WristRollRange {
   const rollsDeg = snaps
     .flatMap(({ wristRollDeg }) => wristRollDeg ?? [])
     .sort((first, second) => first - second)
     .slice(1, -1);
-  if (rollsDeg.length === 0) return {};
+  if (rollsDeg.length === 0) return { wristRollMinDeg: 0, wristRollMaxDeg: 180 };
   const medianDeg = median(rollsDeg);
   return {
     wristRollMinDeg: Math.max(0, Math.min(medianDeg - WRIST_ROLL_TOLERANCE_DEG, ...rollsDeg)),
@@ -80,7 +96,7 @@ export function trainSnap(samples: readonly TrainingSample[]): TrainingFit | nul
     plot: {
       type: 'peaks',
       snapPeaks: listPeaks(snaps),
-      nonSnapPeaks: listPeaks(nonSnaps),
+      nonSnapPeaks: listNonSnapPeaks(snaps, nonSnaps),
       threshold: parameters.peakThreshold,
     },
   };

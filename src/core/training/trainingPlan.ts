@@ -1,10 +1,9 @@
-import { GESTURE_KINDS, type GestureKind } from '../model/trigger';
+import type { GestureKind } from '../model/trigger';
 
-export const NON_SNAP_PROMPTS = ['clap', 'knock', 'wave', 'pick_up', 'type'] as const;
+const NON_SNAP_PROMPTS = ['clap', 'knock', 'wave', 'pick_up', 'type'] as const;
 export type NonSnapPrompt = (typeof NON_SNAP_PROMPTS)[number];
 
-export const TRAINING_PROMPTS = [...GESTURE_KINDS, ...NON_SNAP_PROMPTS] as const;
-export type TrainingPrompt = (typeof TRAINING_PROMPTS)[number];
+export type TrainingPrompt = GestureKind | NonSnapPrompt;
 
 /** A non-snap prompt records for this long, because such a movement has no definite end. */
 export const NON_SNAP_DURATION_MS = 3000;

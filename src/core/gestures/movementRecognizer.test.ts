@@ -1,0 +1,124 @@
+import { createPipelineFixture, LAMP } from '../../../test/synthetic/pipelineFixture';
+import { createProfile } from '../../../test/synthetic/syntheticTraining';
+import { MOVEMENT_KINDS } from '../model/trigger';
+import { DEFAULT_PARAMETERS } from './gestureParameters';
+
+const windUpProfile = createProfile('flick_up', {
+  poseLimits: { ...DEFAULT_PARAMETERS.flick_up.poseLimits, windUpDeg: 45 },
+});
+
+it.each(MOVEMENT_KINDS)('counts three quick repetitions of %s at one device', (kind) => {
+  const { performGesture, gestures } = createPipelineFixture();
+
+  for (let count = 0; count < 3; count += 1) performGesture(kind, {}, 560);
+
+  expect(gestures).toMatchObject(Array(3).fill({ kind, deviceId: LAMP.id }));
+});
+
+it('counts a flick down that directly follows a flick up and its return', () => {
+  const { performGesture, listKinds } = createPipelineFixture();
+
+  performGesture('flick_up', {}, 650);
+  performGesture('flick_down');
+
+  expect(listKinds()).toEqual(['flick_up', 'flick_down']);
+});
+
+it('ignores a return stroke that follows a pause', () => {
+  const { performGesture, listKinds } = createPipelineFixture();
+
+  performGesture('flick_up', { returnSpeedRatio: 0 }, 1200);
+  performGesture('flick_down', { returnSpeedRatio: 0 });
+
+  expect(listKinds()).toEqual(['flick_up']);
+});
+
+it.each([
+  ['dropping the arm', -20, 'flick_down'],
+  ['raising the arm from hanging', -80, 'flick_up'],
+] as const)('does not take %s for a flick', (_, pitchDeg, kind) => {
+  const { performGesture, listKinds } = createPipelineFixture(
+    {},
+    { direction: { headingDeg: 90, pitchDeg } },
+  );
+
+  performGesture(kind, { angleDeg: 60, returnSpeedRatio: 0 });
+
+  expect(listKinds()).toEqual([]);
+});
+
+it('recognizes a flick up that passes the vertical', () => {
+  const { performGesture, listKinds } = createPipelineFixture(
+    {},
+    { direction: { headingDeg: 90, pitchDeg: 75 } },
+  );
+
+  performGesture('flick_up');
+
+  expect(listKinds()).toEqual(['flick_up']);
+});
+
+describe('after training with a wind-up', () => {
+  it('does not take the wind-up for the opposite flick', () => {
+    const { performGesture, gestures } = createPipelineFixture({ profiles: [windUpProfile] });
+
+    performGesture('flick_up', { windUpDeg: 35, angleDeg: 55 });
+
+    expect(gestures).toMatchObject([{ kind: 'flick_up', deviceId: LAMP.id }]);
+  });
+
+  it.each([0, 1])(
+    'recognizes the opposite flick at a return speed ratio of %d',
+    (returnSpeedRatio) => {
+      const { performGesture, listKinds } = createPipelineFixture({ profiles: [windUpProfile] });
+
+      performGesture('flick_down', { returnSpeedRatio });
+
+      expect(listKinds()).toEqual(['flick_down']);
+    },
+  );
+});
+
+describe('a rotation', () => {
+  it.each([
+    [1, 1],
+    [1, -1],
+    [-1, 1],
+    [-1, -1],
+  ] as const)('carries sign %d with axis sign %d', (rotationSign, forearmAxisSign) => {
+    const { performGesture, gestures } = createPipelineFixture({}, { forearmAxisSign });
+
+    performGesture('rotate', { rotationSign });
+
+    expect(gestures).toMatchObject([{ kind: 'rotate', rotationSign }]);
+  });
+
+  it('is recognized off its axis and with a slower return', () => {
+    const { performGesture, listKinds } = createPipelineFixture();
+
+    performGesture('rotate', { peakRadPerS: 14, offAxisRatio: 0.35, returnSpeedRatio: 0.4 });
+
+    expect(listKinds()).toEqual(['rotate']);
+  });
+
+  it('counts once when the wrist keeps oscillating', () => {
+    const { performGesture, listKinds } = createPipelineFixture();
+
+    for (let count = 0; count < 4; count += 1) performGesture('rotate', {}, 400);
+
+    expect(listKinds()).toEqual(['rotate']);
+  });
+
+  it('fires no snap when it starts with a jerk', () => {
+    const { performGesture, listKinds } = createPipelineFixture();
+
+    performGesture('rotate', {
+      peakRadPerS: 14,
+      angleDeg: 140,
+      windUpDeg: 4,
+      returnSpeedRatio: 0.5,
+    });
+
+    expect(listKinds()).toEqual(['rotate']);
+  });
+});
