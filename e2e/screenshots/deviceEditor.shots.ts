@@ -1,5 +1,5 @@
 import { ROOM_ID } from '../../test/factories';
-import { clickButton, VARIED_HOME } from './roomFixtures';
+import { clickButton, VARIED_HOME, pauseDuringMeasurement } from './roomFixtures';
 import { test } from './screenshotTest';
 
 const ROUTES_BY_STATE_NAME = {
@@ -29,8 +29,7 @@ test('editing a device', async ({ simulator, capturePhone }) => {
 
   await simulator.aimAt({ headingDeg: 20, pitchDeg: 72 });
   await clickButton(simulator, 'Point now');
-  await phone.getByText('Get ready').waitFor();
-  await simulator.holdArm(500);
+  await pauseDuringMeasurement(simulator);
   await capturePhone('device-capturing');
   await phone.getByText('Is Floor lamp overhead?').waitFor();
   await capturePhone('device-overhead-offer');

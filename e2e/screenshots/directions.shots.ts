@@ -1,5 +1,5 @@
 import { createRoom } from '../../test/factories';
-import { clickButton, VARIED_HOME } from './roomFixtures';
+import { clickButton, VARIED_HOME, pauseDuringMeasurement } from './roomFixtures';
 import { test } from './screenshotTest';
 
 const emptyRoom = createRoom({ id: 'hall', name: 'Hall', sortOrder: 3 });
@@ -9,7 +9,7 @@ test('guided directions', async ({ simulator, capturePhone }) => {
   await simulator.openApps({
     home: { ...VARIED_HOME, rooms: [...VARIED_HOME.rooms, emptyRoom] },
     route: '/rooms/hall/directions',
-    controls: { peerState: 'unreachable' },
+    controls: { peerState: 'out_of_reach' },
   });
   await capturePhone('directions-empty');
   await clickButton(simulator, 'Close');
@@ -27,6 +27,7 @@ test('guided directions', async ({ simulator, capturePhone }) => {
   await simulator.aimAt({ headingDeg: 105 });
   await phone.getByText('Point at Radio').waitFor();
   await simulator.aimAt({ headingDeg: 230 });
+  await pauseDuringMeasurement(simulator);
   await capturePhone('directions-capturing');
   await phone.getByText('Point at Pendant light').waitFor();
   await simulator.aimAt({ headingDeg: 300, pitchDeg: 78 });

@@ -1,5 +1,5 @@
 import { ROOM_ID } from '../../test/factories';
-import { clickButton, VARIED_HOME } from './roomFixtures';
+import { clickButton, VARIED_HOME, pauseDuringMeasurement } from './roomFixtures';
 import { test } from './screenshotTest';
 
 test('a new room', async ({ simulator, capturePhone }) => {
@@ -31,14 +31,15 @@ test('a room with devices', async ({ simulator, capturePhone }) => {
   await clickButton(simulator, 'Cancel');
 
   await simulator.aimAt({ headingDeg: 200 });
-  await simulator.setControls({ peerState: 'unreachable' });
+  await simulator.setControls({ peerState: 'out_of_reach' });
   await clickButton(simulator, 'Point now');
   await capturePhone('room-watch-unreachable');
   await simulator.setControls({ peerState: 'reachable' });
-  await phone.getByText('Get ready').waitFor();
-  await simulator.holdArm(500);
+  await pauseDuringMeasurement(simulator);
   await capturePhone('room-capturing');
   await phone.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.getByRole('button', { name: /^Add position/ }).scrollIntoViewIfNeeded();
+  await capturePhone('room-reference');
 
   await clickButton(simulator, 'Back');
   await capturePhone('room-unsaved');

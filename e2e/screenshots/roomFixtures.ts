@@ -47,3 +47,17 @@ export const VARIED_HOME = createHomeWithDevices(
 export function clickButton({ phone }: SimulatorDriver, name: string | RegExp) {
   return phone.getByRole('button', { name, exact: true }).last().click();
 }
+
+/** Pauses the clock inside the watch's second of stillness; the next capture resumes it. */
+export async function pauseDuringMeasurement({ page }: SimulatorDriver) {
+  await page.waitForFunction(() => {
+    const phoneFrame = document.querySelector<HTMLIFrameElement>('iframe[name="phone"]');
+    const isRecording = phoneFrame?.contentDocument?.body.textContent?.includes('Hold still');
+    if (isRecording) {
+      const { clock } = window.simulator;
+      clock.startTimer(() => clock.setPaused(true), 200);
+    }
+    return isRecording;
+  });
+  await page.waitForTimeout(1_000);
+}

@@ -6,7 +6,7 @@ import { test } from './screenshotTest';
 test('rooms, deletion and unassigned devices', async ({ simulator, capturePhone }) => {
   const { page, phone } = simulator;
   await simulator.openApps({ home: VARIED_HOME });
-  await phone.getByRole('button', { name: 'Living room, 5 devices' }).hover();
+  await phone.getByRole('button', { name: 'Living room, 5 devices' }).waitFor();
   await capturePhone('rooms');
 
   const card = (await phone.getByRole('button', { name: 'Living room, 5 devices' }).boundingBox())!;

@@ -31,8 +31,8 @@ describe('applyGuidedDirection', () => {
     expect(getReferenceAfterCapture(reference).referenceHeadingDeg).toBe(62);
   });
 
-  it('does not use an overhead direction as the reference', () => {
-    expect(getReferenceAfterCapture({}, 75).referenceHeadingDeg).toBeNull();
+  it.each([75, -75])('does not use a direction at pitch %d as the reference', (pitchDeg) => {
+    expect(getReferenceAfterCapture({}, pitchDeg).referenceHeadingDeg).toBeNull();
   });
 });
 

@@ -4,7 +4,7 @@ import { listRoomDevices } from '../model/homeQueries';
 import { hasDirection, type Direction } from '../model/zone';
 import { roundBearingDeg } from '../pointing/angles';
 import { getReference, setReference, setZone, type RoomLocation } from './positionEdits';
-import { centerZone, isOverheadDirection } from './zoneCapture';
+import { centerZone, hasReliableHeading } from './zoneCapture';
 
 export function needsDirection(device: Device): boolean {
   return device.enabled && !hasDirection(device);
@@ -18,7 +18,7 @@ export function listGuidedDevices(roomDevices: readonly Device[]): Device[] {
 
 /**
  * Centers the device's zone on direction. The device also becomes the reference of location when
- * there is none, or when it was the reference before, unless direction is overhead.
+ * there is none, or when it was the reference before, unless direction is near the vertical.
  */
 export function applyGuidedDirection(
   home: Home,
@@ -33,7 +33,7 @@ export function applyGuidedDirection(
   const updatedHome = setZone(home, deviceId, positionId, centerZone(device, direction));
   const { referenceHeadingDeg, referenceName } = getReference(home, location);
   const isReference = referenceHeadingDeg === null || referenceName === device.name;
-  if (!isReference || isOverheadDirection(direction)) return updatedHome;
+  if (!isReference || !hasReliableHeading(direction)) return updatedHome;
   return setReference(updatedHome, location, {
     referenceHeadingDeg: roundBearingDeg(direction.headingDeg),
     referenceName: device.name,

@@ -1,6 +1,6 @@
 import { createDevice, createHome, createPosition, ROOM_ID } from '../../../test/factories';
 import { DEFAULT_ZONE } from '../model/zone';
-import { getReference, setReference, setZone } from './positionEdits';
+import { getReference, setReference, setReferenceHeading, setZone } from './positionEdits';
 
 const lamp = createDevice({ bearingDeg: 90 });
 const sofa = createPosition();
@@ -34,5 +34,19 @@ describe('setReference', () => {
         getReference(updatedHome, { roomId: ROOM_ID, positionId }).referenceHeadingDeg,
     );
     expect(headingsDeg).toEqual([null, 40]);
+  });
+});
+
+describe('setReferenceHeading', () => {
+  it.each([
+    ['Window', 'Window'],
+    [lamp.name, null],
+  ])('changes the referenceName %j to %j', (referenceName, expectedName) => {
+    const location = { roomId: ROOM_ID, positionId: null };
+    const namedHome = setReference(home, location, { referenceHeadingDeg: 90, referenceName });
+
+    const reference = getReference(setReferenceHeading(namedHome, location, 200), location);
+
+    expect(reference).toEqual({ referenceHeadingDeg: 200, referenceName: expectedName });
   });
 });

@@ -57,6 +57,22 @@ export function setReference(
   };
 }
 
+/** Clears a referenceName that names a device, because the new heading can be of anything. */
+export function setReferenceHeading(
+  home: Home,
+  location: RoomLocation,
+  referenceHeadingDeg: number,
+): Home {
+  const { referenceName } = getReference(home, location);
+  const isDeviceName = home.devices.some(
+    ({ roomId, name }) => roomId === location.roomId && name === referenceName,
+  );
+  return setReference(home, location, {
+    referenceHeadingDeg,
+    referenceName: isDeviceName ? null : referenceName,
+  });
+}
+
 /** Sets the device's zone from positionId. It has no effect when the position is in another room. */
 export function setZone(
   home: Home,

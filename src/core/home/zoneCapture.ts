@@ -4,15 +4,19 @@ import { roundBearingDeg } from '../pointing/angles';
 export const MAX_PITCH_DEG = 90;
 
 /** Heading error grows as 1 / cos(pitch): above this pitch it has more than doubled. */
-const OVERHEAD_OFFER_PITCH_DEG = 65;
+const MAX_RELIABLE_PITCH_DEG = 65;
 
-/** Below OVERHEAD_OFFER_PITCH_DEG, so that a device captured at the threshold has a margin. */
+/** Below MAX_RELIABLE_PITCH_DEG, so that a device captured at the threshold has a margin. */
 const OVERHEAD_MIN_PITCH_DEG = 55;
 
 const DEFAULT_BAND_HEIGHT_DEG = DEFAULT_ZONE.pitchMaxDeg - DEFAULT_ZONE.pitchMinDeg;
 
 export function isOverheadDirection({ pitchDeg }: Direction): boolean {
-  return pitchDeg > OVERHEAD_OFFER_PITCH_DEG;
+  return pitchDeg > MAX_RELIABLE_PITCH_DEG;
+}
+
+export function hasReliableHeading({ pitchDeg }: Direction): boolean {
+  return Math.abs(pitchDeg) <= MAX_RELIABLE_PITCH_DEG;
 }
 
 /** A band that a previous capture clamped gets the default height back. */

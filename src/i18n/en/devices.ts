@@ -33,7 +33,7 @@ export const devices = {
     noneHint: 'No room, so the watch can’t select it',
   },
   overhead: {
-    caption: 'Selected by pointing up, whichever way you face',
+    caption: 'Point up to select it, facing any way',
     offerTitle: 'Is {{name}} overhead?',
     offerMessage: 'The compass is unreliable that high up. Tino can select it by tilt alone.',
     accept: 'Use tilt alone',

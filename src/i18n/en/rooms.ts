@@ -71,7 +71,10 @@ export const rooms = {
     description:
       'The heading of something that stays put. If the compass drifts, Re-align on your watch measures it again.',
     landmark: 'Landmark: {{name}}',
-    captureLabel: 'Landmark',
+    captureLabel: 'your landmark',
+    rename: 'Name the landmark',
+    namePlaceholder: 'For example, Window',
+    nameHint: 'Your watch asks you to point at it during Re-align.',
   },
   positions: {
     label: 'Position',

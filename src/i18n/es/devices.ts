@@ -17,7 +17,7 @@ export const devices: typeof english = {
   zone: {
     enabled: 'Activo',
     bearing: 'Rumbo',
-    width: 'Ancho de zona',
+    width: 'Anchura',
     pitchMin: 'Inclinación mínima',
     pitchMax: 'Inclinación máxima',
     disabledHint: 'Desactivado: apuntarle no hace nada',

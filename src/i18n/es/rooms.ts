@@ -74,7 +74,10 @@ export const rooms: typeof english = {
     description:
       'El rumbo de algo que no se mueve. Si la brújula se desvía, Realinear lo vuelve a medir desde el reloj.',
     landmark: 'Referencia: {{name}}',
-    captureLabel: 'Referencia',
+    captureLabel: 'tu referencia',
+    rename: 'Nombrar la referencia',
+    namePlaceholder: 'Por ejemplo, Ventana',
+    nameHint: 'El reloj te pide que le apuntes al realinear.',
   },
   positions: {
     label: 'Posición',

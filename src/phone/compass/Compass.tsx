@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Device } from '../../core/model/device';
@@ -12,6 +12,8 @@ import { CompassReadout } from './CompassReadout';
 import type { ZoneDrag } from './zoneDrag';
 
 const DEFAULT_MAX_SIZE = 312;
+/** Leaves a short screen room for the controls below the compass. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.4;
 
 interface CompassProps extends CompassEditingProps {
   /** The devices of one room. A node's number is its index plus one. */
@@ -37,8 +39,9 @@ export function Compass({
   const { t } = useTranslation();
   const [parentWidth, setParentWidth] = useState(0);
   const drag = useSharedValue<ZoneDrag | null>(null);
+  const heightLimit = Math.round(useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO);
   // parentWidth is 0 before the first layout and while the screen is hidden.
-  const layout = getCompassLayout(Math.min(parentWidth || maxSize, maxSize));
+  const layout = getCompassLayout(Math.min(parentWidth || maxSize, maxSize, heightLimit));
   const zoneProps = { devices, selectedDeviceId, layout, drag };
 
   // Clearing drag on release instead would show the old zone until this commit.
@@ -60,6 +63,7 @@ export function Compass({
       <CompassLetters layout={layout} />
       <View className="absolute">
         <CompassReadout
+          radius={layout.innerRadius}
           selectedZone={devices.find(({ id }) => id === selectedDeviceId)}
           liveHeadingDeg={liveHeadingDeg}
           drag={drag}

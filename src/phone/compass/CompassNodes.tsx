@@ -68,6 +68,7 @@ export function CompassNodes({
         collapsable={false}
         pointerEvents="box-none"
         className="absolute inset-0 items-center justify-center"
+        style={{ zIndex: isDraggable ? 1 : 0 }}
       >
         {isSelected &&
           isDraggable &&

@@ -10,7 +10,11 @@ import { roundBearingDeg } from '../../core/pointing/angles';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getHandleValueDeg, type ZoneDrag } from './zoneDrag';
 
+const MIN_TITLE_RADIUS = 32;
+
 interface CompassReadoutProps {
+  /** The radius of the circle that the text must fit. */
+  radius: number;
   selectedZone?: Zone;
   liveHeadingDeg?: SharedValue<number | null>;
   drag: SharedValue<ZoneDrag | null>;
@@ -21,6 +25,7 @@ interface CompassReadoutProps {
  * of the compass that renders during a drag.
  */
 export function CompassReadout({
+  radius,
   selectedZone,
   liveHeadingDeg,
   drag,
@@ -46,7 +51,11 @@ export function CompassReadout({
   const valueDeg = liveValueDeg ?? selectedZone?.bearingDeg ?? null;
   if (valueDeg === null) return <View className="h-2 w-2 rounded-full bg-foreground" />;
   return (
-    <Text variant="title" font="mono" allowFontScaling={false}>
+    <Text
+      variant={radius >= MIN_TITLE_RADIUS ? 'title' : 'label'}
+      font="mono"
+      allowFontScaling={false}
+    >
       {formatDegrees(valueDeg)}
     </Text>
   );

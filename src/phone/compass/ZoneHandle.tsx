@@ -23,6 +23,9 @@ import {
   type ZoneDrag,
 } from './zoneDrag';
 
+/** Above the jitter of a tap, and below the 8 dp at which a scroll view takes the touch. */
+const MIN_DRAG_DISTANCE = 3;
+
 const BASE_STYLE = {
   position: 'absolute',
   alignItems: 'center',
@@ -78,8 +81,7 @@ function DragTarget({
     () =>
       Gesture.Pan()
         .withTestId(`${deviceId}-${handle}`)
-        // Activates before the enclosing scroll view reaches its touch slop.
-        .minDistance(0)
+        .minDistance(MIN_DRAG_DISTANCE)
         .onBegin(() => scheduleOnRN(handleTouch))
         .onUpdate(({ translationX, translationY }) => {
           const start = origin.get();

@@ -103,7 +103,7 @@ export function DeviceEditor({
         />
       }
     >
-      {isIdentityFirst && identitySection}
+      {isIdentityFirst && <View className="gap-2 pt-2">{identitySection}</View>}
       <ZoneSection
         draft={draft}
         device={device}

@@ -5,7 +5,6 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { navigateBack } from '../../components/navigateBack';
 import { SetupScreen } from '../../components/SetupScreen';
-import { clamp } from '../../core/clamp';
 import { getReference, setZone, type RoomLocation } from '../../core/home/positionEdits';
 import { isOverheadDirection, setOverhead } from '../../core/home/zoneCapture';
 import type { Device } from '../../core/model/device';
@@ -23,9 +22,7 @@ import { StepButtons } from './StepButtons';
 import { useGuidedDirections } from './useGuidedDirections';
 
 /** The height around the compass during a capture, when the user has no hand free to scroll. */
-const RESERVED_HEIGHT = 440;
-const MIN_COMPASS_SIZE = 220;
-const MAX_COMPASS_SIZE = 312;
+const RESERVED_HEIGHT = 420;
 
 interface GuidedDirectionsFlowProps {
   location: RoomLocation;
@@ -103,7 +100,7 @@ export function GuidedDirectionsFlow({
           selectedDeviceId={currentDevice?.id}
           referenceHeadingDeg={referenceHeadingDeg}
           liveHeadingDeg={isMeasuring ? guide.liveHeadingDeg : undefined}
-          maxSize={clamp(windowHeight - RESERVED_HEIGHT, MIN_COMPASS_SIZE, MAX_COMPASS_SIZE)}
+          maxSize={windowHeight - RESERVED_HEIGHT}
         />
         <CompassLegend devices={devices} hasReference={referenceHeadingDeg !== null} />
       </Card>

@@ -115,7 +115,7 @@ describe('guided directions', () => {
   });
 
   it('reports an unreachable watch', async () => {
-    const { phone } = await renderPhone({ home, route, peerState: 'unreachable' });
+    const { phone } = await renderPhone({ home, route, peerState: 'out_of_reach' });
 
     expect(phone.getByText('Watch unreachable')).toBeOnTheScreen();
   });

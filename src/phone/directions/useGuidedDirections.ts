@@ -42,6 +42,7 @@ export function useGuidedDirections(draft: HomeDraft, location: RoomLocation): G
   const step = repeatedDevice ? undefined : { index: stepIndex, count: devices.length };
 
   function advanceStep(): void {
+    liveHeadingDeg.set(null);
     if (repeatedDevice) setRepeatedDevice(null);
     else setStepIndex(stepIndex + 1);
   }

@@ -12,7 +12,7 @@ import { MAX_POSITIONS_PER_ROOM } from '../../core/model/limits';
 import type { Position } from '../../core/model/room';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
 import { usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
-import { PositionNameDialog } from './PositionNameDialog';
+import { NameDialog } from './NameDialog';
 
 interface PositionSectionProps {
   draft: HomeDraft;
@@ -56,7 +56,9 @@ export function PositionSection({
         />
       )}
       {isAdding && (
-        <PositionNameDialog
+        <NameDialog
+          placeholder={t('rooms.positions.namePlaceholder')}
+          hint={t('rooms.positions.nameHint')}
           title={t('rooms.positions.add')}
           onSubmit={submitName}
           onCancel={() => setIsAdding(false)}
@@ -80,7 +82,7 @@ function PositionRow({ draft, position }: { draft: HomeDraft; position: Position
     <Card isPadded={false} className="min-h-16 flex-row items-center gap-3 py-2 pl-3.5 pr-1">
       <RowContent icon="location-outline" title={name} />
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('rooms.positions.rename', { name })}
         variant="plain"
         onPress={() => setOpenDialog('rename')}
@@ -92,7 +94,9 @@ function PositionRow({ draft, position }: { draft: HomeDraft; position: Position
         onPress={() => setOpenDialog('delete')}
       />
       {openDialog === 'rename' && (
-        <PositionNameDialog
+        <NameDialog
+          placeholder={t('rooms.positions.namePlaceholder')}
+          hint={t('rooms.positions.nameHint')}
           title={t('rooms.positions.rename', { name })}
           initialName={name}
           onSubmit={submitName}

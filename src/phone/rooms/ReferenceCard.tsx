@@ -1,16 +1,23 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { TickSlider } from '../../components/TickSlider';
-import { getReference, setReference, type RoomLocation } from '../../core/home/positionEdits';
+import {
+  getReference,
+  setReference,
+  setReferenceHeading,
+  type RoomLocation,
+} from '../../core/home/positionEdits';
 import { roundBearingDeg } from '../../core/pointing/angles';
 import { useFormatters } from '../../i18n/useFormatters';
 import { PointNowButton } from '../directions/PointNowButton';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
+import { NameDialog } from './NameDialog';
 
 interface ReferenceCardProps {
   draft: HomeDraft;
@@ -25,12 +32,18 @@ export function ReferenceCard({
 }: ReferenceCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDegrees } = useFormatters();
+  const [isNaming, setIsNaming] = useState(false);
   const { referenceHeadingDeg, referenceName } = getReference(draft.home, location);
 
   function setHeading(headingDeg: number): void {
-    // A new heading no longer belongs to the device that referenceName names.
-    const reference = { referenceHeadingDeg: roundBearingDeg(headingDeg), referenceName: null };
-    draft.applyEdit((home) => setReference(home, location, reference));
+    draft.applyEdit((home) => setReferenceHeading(home, location, roundBearingDeg(headingDeg)));
+  }
+
+  function submitName(name: string): void {
+    setIsNaming(false);
+    draft.applyEdit((home) =>
+      setReference(home, location, { referenceHeadingDeg, referenceName: name }),
+    );
   }
 
   return (
@@ -47,18 +60,36 @@ export function ReferenceCard({
       <Text variant="caption" tone="muted">
         {t('rooms.reference.description')}
       </Text>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center">
         <PointNowButton
           request={{ ...location, label: t('rooms.reference.captureLabel') }}
           liveHeadingDeg={liveHeadingDeg}
           onCaptured={({ headingDeg }) => setHeading(headingDeg)}
         />
-        {referenceName !== null && (
-          <Text variant="label" className="flex-1 text-right">
-            {t('rooms.reference.landmark', { name: referenceName })}
-          </Text>
+        {referenceHeadingDeg !== null && (
+          <Button
+            label={
+              referenceName === null
+                ? t('rooms.reference.rename')
+                : t('rooms.reference.landmark', { name: referenceName })
+            }
+            variant="text"
+            size="small"
+            onPress={() => setIsNaming(true)}
+            className="-mr-3.5 ml-auto shrink"
+          />
         )}
       </View>
+      {isNaming && (
+        <NameDialog
+          title={t('rooms.reference.rename')}
+          placeholder={t('rooms.reference.namePlaceholder')}
+          hint={t('rooms.reference.nameHint')}
+          initialName={referenceName ?? ''}
+          onSubmit={submitName}
+          onCancel={() => setIsNaming(false)}
+        />
+      )}
     </Card>
   );
 }

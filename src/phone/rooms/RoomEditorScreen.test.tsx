@@ -73,6 +73,18 @@ describe('Room Editor', () => {
     expect(apps.getHome().rooms[0]?.referenceHeadingDeg).toBe(200);
   });
 
+  it('saves the name of the landmark', async () => {
+    const apps = await renderPhone({ home, route });
+    await typeSliderValue(apps, 'Reference heading', '90');
+
+    await pressButton(apps, 'Name the landmark');
+    fireEvent.changeText(apps.phone.getByPlaceholderText('For example, Window'), 'Bookcase');
+    await pressButton(apps, 'Done');
+    await pressButton(apps, 'Save');
+
+    expect(apps.getHome().rooms[0]?.referenceName).toBe('Bookcase');
+  });
+
   it('saves fitted zones', async () => {
     const apps = await renderPhone({ home, route });
 

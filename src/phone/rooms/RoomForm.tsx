@@ -56,7 +56,7 @@ export function RoomForm({
 
   const header = (
     <View className="gap-2 pb-2">
-      {isNew && nameField}
+      {isNew && <View className="-mb-4 pt-2">{nameField}</View>}
       <PositionChips {...selection} />
       {devices.length > 0 && (
         <RoomCompassCard

@@ -5,20 +5,24 @@ import { Dialog } from '../../components/Dialog';
 import { parseName } from '../../core/home/names';
 import { NameField } from '../homeDraft/NameField';
 
-interface PositionNameDialogProps {
+interface NameDialogProps {
   title: string;
+  placeholder: string;
+  hint: string;
   initialName?: string;
   onSubmit: (name: string) => void;
   onCancel: () => void;
 }
 
 /** Open while mounted. */
-export function PositionNameDialog({
+export function NameDialog({
   title,
+  placeholder,
+  hint,
   initialName = '',
   onSubmit,
   onCancel,
-}: PositionNameDialogProps): ReactElement {
+}: NameDialogProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -38,8 +42,8 @@ export function PositionNameDialog({
     >
       <NameField
         value={text}
-        placeholder={t('rooms.positions.namePlaceholder')}
-        hint={t('rooms.positions.nameHint')}
+        placeholder={placeholder}
+        hint={hint}
         hasSubmitted={hasSubmitted}
         autoFocus
         onChangeText={setText}
