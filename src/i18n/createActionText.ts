@@ -86,9 +86,6 @@ export function createActionText(t: TFunction, formatters: Formatters): ActionTe
         ? t(`actions.messages.${statelessCode}`)
         : formatEntitySummary(message.summary);
     }
-    if (message.code === 'hub_rejected' && message.detail) {
-      return t('actions.messages.hub_rejected_with_detail', { detail: message.detail });
-    }
     return t(`actions.messages.${message.code}`);
   }
 

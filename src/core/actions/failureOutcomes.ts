@@ -1,9 +1,6 @@
 import type { HubFailure } from '../hub/hubClient';
 import type { ActionMessage, ActionOutcome } from '../model/actionOutcome';
 
-/** Bounds the size of a log entry, which is stored and crosses the watch link. */
-const MAX_DETAIL_LENGTH = 200;
-
 type FailureCode = Exclude<ActionMessage['code'], 'state' | 'sent' | 'hub_rejected'>;
 
 export const OFFLINE_OUTCOME: ActionOutcome = {
@@ -29,7 +26,7 @@ export function getHubFailureOutcome({ errorCode, detail }: HubFailure): ActionO
     case 'server_error':
       return {
         result: 'failed',
-        message: { code: 'hub_rejected', detail: detail?.slice(0, MAX_DETAIL_LENGTH) ?? null },
+        message: { code: 'hub_rejected', detail: detail ?? null },
       };
     default:
       return createFailedOutcome('unexpected_response');

@@ -117,7 +117,6 @@ export const actions = {
     hub_unreachable: 'Hub unreachable',
     check_token: 'Check token',
     hub_rejected: 'Hub refused the action',
-    hub_rejected_with_detail: 'Hub refused: {{detail}}',
     hub_forbidden: 'Blocked by the hub',
     hub_not_responding: 'Hub not responding',
     unexpected_response: 'Check hub address',

@@ -23,6 +23,7 @@ export const backup = {
     description:
       'Bring back your rooms, devices and training from a file. You’ll see what’s in it before anything changes.',
     emptyHomeTitle: 'Restore your home',
+    chooseAnotherFile: 'Choose another file',
     failedTitle: 'Nothing was restored',
     doneTitle: 'Backup restored',
     doneMessage: 'Your watch gets it with the next sync.',

@@ -40,7 +40,7 @@ export const mappings = {
     holdHint: 'The watch asks you to press and hold before it sends this.',
     serviceAndData: 'Service and data',
     service: 'Service',
-    serviceHint: 'Home Assistant lists these under Developer tools, Actions.',
+    serviceHint: 'Home Assistant also calls these “actions”.',
     data: 'Data (JSON)',
     dataHint: 'Optional. Tino adds this device’s entity for you.',
     remove: 'Remove action',
@@ -72,7 +72,7 @@ export const mappings = {
   },
   testConfirmation: {
     title: 'Run this action now?',
-    message: 'The test really sends “{{action}}” to {{deviceName}}. Make sure that it’s safe to.',
+    message: 'The test really sends “{{action}}” to {{deviceName}}. Check that it’s safe first.',
     confirm: 'Run test',
   },
   advice: {

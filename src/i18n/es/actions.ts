@@ -119,7 +119,6 @@ export const actions: typeof english = {
     hub_unreachable: 'Hub inaccesible',
     check_token: 'Revisa el token',
     hub_rejected: 'El hub rechazó la acción',
-    hub_rejected_with_detail: 'El hub la rechazó: {{detail}}',
     hub_forbidden: 'Bloqueado por el hub',
     hub_not_responding: 'El hub no responde',
     unexpected_response: 'Revisa la dirección del hub',

@@ -24,7 +24,8 @@ export const backup: typeof english = {
     chooseFile: 'Elegir una copia',
     description:
       'Recupera tus habitaciones, dispositivos y entrenamiento desde un archivo. Verás qué contiene antes de que cambie nada.',
-    emptyHomeTitle: 'Recupera tu casa',
+    emptyHomeTitle: 'Restaura tu casa',
+    chooseAnotherFile: 'Elegir otro archivo',
     failedTitle: 'No se restauró nada',
     doneTitle: 'Copia restaurada',
     doneMessage: 'Tu reloj la recibirá en la próxima sincronización.',

@@ -44,7 +44,7 @@ export const mappings: typeof english = {
     holdHint: 'El reloj te pedirá que mantengas pulsado antes de enviarla.',
     serviceAndData: 'Servicio y datos',
     service: 'Servicio',
-    serviceHint: 'En Home Assistant: Herramientas para desarrolladores, Acciones.',
+    serviceHint: 'Home Assistant los llama «acciones».',
     data: 'Datos (JSON)',
     dataHint: 'Opcional. Tino añade la entidad de este dispositivo.',
     remove: 'Quitar acción',

@@ -43,6 +43,14 @@ describe('Activity', () => {
     expect(phone.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it("shows the hub's reason for a refusal as plain text", async () => {
+    const message = { code: 'hub_rejected', detail: '{{x}} <b> is not valid' } as const;
+
+    const { phone } = await renderActivity([{ ...failedEntry, message }]);
+
+    expect(phone.getByText(message.detail)).toBeOnTheScreen();
+  });
+
   it('names the trigger for screen readers', async () => {
     const { phone } = await renderActivity([offlineEntry]);
 

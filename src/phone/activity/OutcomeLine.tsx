@@ -18,18 +18,22 @@ const RESULT_ICONS = {
 export function OutcomeLine({ outcome }: { outcome: ActionOutcome }): ReactElement {
   const { t } = useTranslation();
   const message = useActionText().formatActionMessage(outcome.message);
+  const hubDetail = outcome.message.code === 'hub_rejected' ? outcome.message.detail : null;
   return (
     <View className="flex-row gap-1.5">
       <View className="h-5 justify-center">
         <Icon {...RESULT_ICONS[outcome.result]} size={15} />
       </View>
-      <Text
-        variant="label"
-        tone={isSuccessfulOutcome(outcome) ? 'muted' : 'error'}
-        className="flex-1"
-      >
-        {outcome.result === 'demo' ? `${t('common.demo')} · ${message}` : message}
-      </Text>
+      <View className="flex-1">
+        <Text variant="label" tone={isSuccessfulOutcome(outcome) ? 'muted' : 'error'}>
+          {outcome.result === 'demo' ? `${t('common.demo')} · ${message}` : message}
+        </Text>
+        {hubDetail ? (
+          <Text variant="caption" tone="muted">
+            {hubDetail}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }

@@ -52,7 +52,9 @@ export function BackupScreen(): ReactElement {
     <EditorScreen
       title={t('backup.title')}
       footer={
-        restoreState.phase === 'failed' && <RestoreFailureNotice failure={restoreState.failure} />
+        restoreState.phase === 'failed' && (
+          <RestoreFailureNotice failure={restoreState.failure} onChooseFile={pickBackup} />
+        )
       }
     >
       {hasRecords ? (

@@ -11,6 +11,11 @@ import type { SaveErrorCode } from '../runtime/saveResult';
 export type RestoreFailure =
   BackupFailure | { errorCode: 'too_large' | 'unreadable' | SaveErrorCode };
 
+interface RestoreFailureNoticeProps {
+  failure: RestoreFailure;
+  onChooseFile: () => void;
+}
+
 const LIMITS = {
   maxMegabytes: MAX_BACKUP_MEGABYTES,
   maxRoomCount: MAX_ROOM_COUNT,
@@ -35,13 +40,17 @@ function formatFailure(failure: RestoreFailure, t: TFunction): string {
   }
 }
 
-export function RestoreFailureNotice({ failure }: { failure: RestoreFailure }): ReactElement {
+export function RestoreFailureNotice({
+  failure,
+  onChooseFile,
+}: RestoreFailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Notice
       tone="error"
       title={t('backup.restore.failedTitle')}
       message={formatFailure(failure, t)}
+      action={{ label: t('backup.restore.chooseAnotherFile'), onPress: onChooseFile }}
     />
   );
 }

@@ -42,7 +42,7 @@ describe('the trigger cards', () => {
   it('mark a gesture without a profile as untrained', async () => {
     const { phone } = await renderActions();
 
-    expect(phone.getByText('Single snap · Untrained')).toBeOnTheScreen();
+    expect(phone.getByRole('button', { name: /^Single snap/ })).toHaveTextContent(/Untrained/);
   });
 
   it('do not mark a trained gesture', async () => {
@@ -50,7 +50,7 @@ describe('the trigger cards', () => {
       home: { ...lampHome, profiles: [createProfile('snap')] },
     });
 
-    expect(phone.getByText('Single snap')).toBeOnTheScreen();
+    expect(phone.getByRole('button', { name: /^Single snap/ })).not.toHaveTextContent(/Untrained/);
   });
 
   it('mark only the actions that need the hold', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TextField } from '../../components/TextField';
 import { MAX_MAPPING_DATA_DEPTH, MAX_MAPPING_DATA_LENGTH } from '../../core/model/limits';
@@ -19,7 +20,7 @@ export function ServiceFields({ form }: { form: ActionForm }): ReactElement {
   const { t } = useTranslation();
   const { draft, areErrorsVisible, serviceErrorCode, dataErrorCode, editText } = form;
   return (
-    <>
+    <View className="gap-4">
       <TextField
         {...CODE_INPUT_PROPS}
         label={t('mappings.sheet.service')}
@@ -45,6 +46,6 @@ export function ServiceFields({ form }: { form: ActionForm }): ReactElement {
             : null
         }
       />
-    </>
+    </View>
   );
 }

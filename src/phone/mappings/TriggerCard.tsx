@@ -45,12 +45,16 @@ export function TriggerCard({ device, trigger, onPress }: TriggerCardProps): Rea
             icon={<TriggerIcon trigger={trigger} tone={mapping ? 'primary' : 'subtle'} />}
           />
           <View className="flex-1">
-            <Text variant="caption" tone="muted">
-              {triggerName}
+            <View className="flex-row flex-wrap gap-x-2">
+              <Text variant="caption" tone="muted">
+                {triggerName}
+              </Text>
               {mapping && isUntrained && (
-                <Text variant="caption" tone="warning">{` · ${t('common.untrained')}`}</Text>
+                <Text variant="caption" tone="warning">
+                  {t('common.untrained')}
+                </Text>
               )}
-            </Text>
+            </View>
             <Text font="medium" tone={mapping ? 'default' : 'muted'} numberOfLines={2}>
               {mapping ? formatMapping(mapping) : t('mappings.noAction')}
             </Text>
