@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { BackHandler } from 'react-native';
 
 import { createWatchRuntime } from '../../src/watch/runtime/createWatchRuntime';
 import { WatchApp } from '../../src/watch/WatchApp';
@@ -15,6 +16,8 @@ const runtime = createWatchRuntime({
   playVibration: simulator.recordVibration,
 });
 
+// A browser has no back key, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 document.documentElement.style.background = 'black';
 registerRootComponent(() => <WatchApp runtime={runtime} />);
 window.addEventListener('pagehide', () => runtime.dispose());
