@@ -1,7 +1,7 @@
 export const training = {
   title: 'Training',
   subtitle: '{{trainedCount}} of {{gestureCount}} gestures trained',
-  intro: 'Every gesture works untrained. Training fits it to the way you move.',
+  intro: 'Gestures work untrained. Training fits them to you.',
   trainedOn: 'Trained {{date}}',
   unreliable: 'May be unreliable · {{date}}',
   usesDefaults: 'Uses the defaults',
@@ -16,7 +16,8 @@ export const training = {
     start: 'Start recording',
     poseTip: 'Point straight ahead and hold still for a moment before each one.',
     countTip: 'The watch records {{sampleCount}}. Pause for a second between them.',
-    snapCountTip: 'The watch records 10 snaps, then asks for 10 other movements to ignore.',
+    snapCountTip:
+      'Snap 10 times, about once a second. Then the watch asks for 10 other movements to ignore.',
     snap: {
       title: 'Snap your fingers',
       description: 'Snap with the hand that wears the watch. It feels the jolt, not the sound.',

@@ -18,7 +18,8 @@ export const training: typeof english = {
     start: 'Empezar a grabar',
     poseTip: 'Apunta al frente y no te muevas durante un instante antes de cada uno.',
     countTip: 'El reloj graba {{sampleCount}}. Espera un segundo entre uno y otro.',
-    snapCountTip: 'El reloj graba 10 chasquidos y luego te pide otros 10 movimientos que ignorar.',
+    snapCountTip:
+      'Chasquea 10 veces, una por segundo. Luego el reloj te pide otros 10 movimientos que ignorar.',
     snap: {
       title: 'Chasquea los dedos',
       description: 'Hazlo con la mano del reloj: nota el golpe, no el sonido.',

@@ -13,6 +13,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { CaptureStatus } from '../capture/CaptureStatus';
 import type { TrainingCapture } from '../capture/useTrainingCapture';
 import { BarChart } from './BarChart';
+import { GestureAnimation } from './GestureAnimation';
 import { ProgressBar } from './ProgressBar';
 import { TrainingFrame } from './TrainingFrame';
 import { useBarGroups } from './useBarGroups';
@@ -68,7 +69,7 @@ export function RecordingStep({ kind, capture }: RecordingStepProps): ReactEleme
           </View>
           <ProgressBar ratio={counts.recordedCount / counts.sampleCount} />
         </View>
-        <BarChart groups={groups} height={140} />
+        <BarChart groups={groups} />
       </Card>
       {isSnapKind &&
         sampleRateHz !== null &&
@@ -81,6 +82,7 @@ export function RecordingStep({ kind, capture }: RecordingStepProps): ReactEleme
             })}
           />
         )}
+      {status === 'recording' && prompt === kind && <GestureAnimation kind={kind} />}
     </TrainingFrame>
   );
 }

@@ -71,7 +71,7 @@ export function ResultCard({ profile, plot }: ResultCardProps): ReactElement {
           {formatPercent(profile.quality)}
         </Text>
       </View>
-      <BarChart groups={groups} limits={limits} height={168} />
+      <BarChart groups={groups} limits={limits} />
       <View className="flex-row items-center justify-between border-t border-outline pt-3">
         <Text variant="label" tone="muted">
           {t(plot.type === 'gaps' ? 'training.result.window' : 'training.result.threshold')}
