@@ -126,6 +126,10 @@ function createFakeFileTransfer() {
       sharedFiles.push(file);
       return { ok: true };
     },
+    deleteSharedFiles() {
+      sharedFiles.length = 0;
+      return { ok: true };
+    },
     async pickTextFile(maxBytes) {
       if (pickedText === null) return { ok: false, errorCode: 'cancelled' };
       if (pickedText.length > maxBytes) return { ok: false, errorCode: 'too_large' };

@@ -19,6 +19,8 @@ export const browserFileTransfer: FileTransfer = {
     link.click();
     return { ok: true };
   },
+  // A download leaves no copy in the app's storage.
+  deleteSharedFiles: () => ({ ok: true }),
   async pickTextFile(maxBytes) {
     const file = await selectFile();
     if (!file) return { ok: false, errorCode: 'cancelled' };

@@ -42,6 +42,8 @@ export interface TextFile {
 export interface FileTransfer {
   /** Opens the system share sheet for file. */
   shareTextFile(file: TextFile): Promise<Result<object, 'share_failed'>>;
+  /** Deletes the copy that shareTextFile left in the app's cache. */
+  deleteSharedFiles(): Result<object, 'storage_failed'>;
   /** Opens the system document picker. A file above maxBytes is refused without being read. */
   pickTextFile(
     maxBytes: number,

@@ -134,6 +134,21 @@ describe('Delete all data', () => {
     expect(readAllStorage()).not.toMatch(USER_DATA_PATTERN);
   });
 
+  it('deletes the cached copy of a shared file', async () => {
+    const { files } = apps.phone.services;
+    await files.shareTextFile({ fileName: 'home.json', mimeType: 'application/json', text: '{}' });
+
+    await apps.phone.runtime.deleteAllData();
+
+    expect(files.sharedFiles).toEqual([]);
+  });
+
+  it('reports a cached copy that cannot be deleted', async () => {
+    apps.phone.services.files.deleteSharedFiles = () => STORAGE_FAILURE;
+
+    expect(await apps.phone.runtime.deleteAllData()).toEqual(STORAGE_FAILURE);
+  });
+
   it('empties the running phone app', async () => {
     await apps.performAction();
     apps.phone.runtime.enterDemoMode();

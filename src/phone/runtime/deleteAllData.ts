@@ -8,6 +8,7 @@ import { SYNC_DOCUMENT_KEY } from './syncRecord';
 
 async function resetStores(context: LinkContext, documents: DocumentStorage): Promise<SaveResult> {
   const tokenResult = await context.hubStore.getState().disconnectHub();
+  const filesResult = context.services.files.deleteSharedFiles();
   const storageResult = documents.removeAllDocuments([SYNC_DOCUMENT_KEY]);
   if (!storageResult.ok) return storageResult;
 
@@ -22,7 +23,7 @@ async function resetStores(context: LinkContext, documents: DocumentStorage): Pr
   context.demoStore.setState({ entities: [] });
   context.activityStore.setState(EMPTY_ACTIVITY);
   context.storageStore.setState({ problems: [] });
-  return tokenResult;
+  return tokenResult.ok ? filesResult : tokenResult;
 }
 
 /** Wipes the phone's storage and keystore at once, and the watch's at the next contact. */

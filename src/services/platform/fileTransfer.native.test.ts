@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { fileTransfer } from './fileTransfer';
@@ -10,13 +10,13 @@ jest.mock('expo-sharing');
 
 afterEach(() => jest.restoreAllMocks());
 
+const backup = { fileName: 'tino-backup.json', mimeType: 'application/json', text: '"Salón"' };
+
+function getSharedFile() {
+  return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+}
+
 describe('shareTextFile', () => {
-  const backup = { fileName: 'tino-backup.json', mimeType: 'application/json', text: '"Salón"' };
-
-  function getSharedFile() {
-    return new File(jest.mocked(shareAsync).mock.lastCall![0]);
-  }
-
   it('shares a file with the given name, type and text', async () => {
     const result = await fileTransfer.shareTextFile(backup);
 
@@ -42,6 +42,30 @@ describe('shareTextFile', () => {
     const result = await fileTransfer.shareTextFile(backup);
 
     expect(result).toEqual({ ok: false, errorCode: 'share_failed' });
+  });
+});
+
+describe('deleteSharedFiles', () => {
+  beforeEach(() => fileTransfer.shareTextFile(backup));
+
+  it('deletes the last export', () => {
+    fileTransfer.deleteSharedFiles();
+
+    expect(getSharedFile().exists).toBe(false);
+  });
+
+  it('succeeds when there is no export', () => {
+    fileTransfer.deleteSharedFiles();
+
+    expect(fileTransfer.deleteSharedFiles()).toEqual({ ok: true });
+  });
+
+  it('reports an export that cannot be deleted', () => {
+    jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
+      throw new Error('UnableToDeleteException');
+    });
+
+    expect(fileTransfer.deleteSharedFiles()).toEqual({ ok: false, errorCode: 'storage_failed' });
   });
 });
 

@@ -4,13 +4,20 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileTransfer, TextFile } from '../serviceTypes';
 
+const EXPORT_DIRECTORY_NAME = 'export';
+
+function deleteExportDirectory(): void {
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (exportDirectory.exists) exportDirectory.delete();
+}
+
 /**
  * Returns the URI of a cache copy of the file. The receiving app can read the copy after the share
- * sheet has closed, so it is deleted only by the next export.
+ * sheet has closed, so it stays until the next export or deleteSharedFiles.
  */
 function writeExportFile({ fileName, text }: TextFile): string {
-  const exportDirectory = new Directory(Paths.cache, 'export');
-  if (exportDirectory.exists) exportDirectory.delete();
+  deleteExportDirectory();
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   exportDirectory.create();
   const file = new File(exportDirectory, fileName);
   file.write(text);
@@ -24,6 +31,15 @@ export const fileTransfer: FileTransfer = {
       return { ok: true };
     } catch {
       return { ok: false, errorCode: 'share_failed' };
+    }
+  },
+
+  deleteSharedFiles() {
+    try {
+      deleteExportDirectory();
+      return { ok: true };
+    } catch {
+      return { ok: false, errorCode: 'storage_failed' };
     }
   },
 
