@@ -13,7 +13,15 @@ test('demo without a watch', async ({ simulator, capturePhone }) => {
   await capturePhone('demo-live-no-rooms');
 
   await phone.getByRole('button', { name: 'Load a sample home' }).click();
-  await capturePhone('demo-live-aiming');
+  await capturePhone('demo-live-no-device');
+
+  await face.dragTo(face, {
+    sourcePosition: { x: 180, y: 110 },
+    targetPosition: { x: 30, y: 110 },
+    steps: 15,
+  });
+  await expect(face).toContainText('Snap or tap');
+  await capturePhone('demo-live-engaged');
 
   await phone
     .getByRole('button', { name: /^Floor lamp/ })

@@ -149,7 +149,7 @@ for (const sensorAvailability of ['none', 'no_compass'] as const) {
     await simulator.openApps({ home: createConfiguredHome(), controls: { sensorAvailability } });
     await television.waitFor();
     await captureWatch(`permission-${sensorAvailability}`);
-    await television.scrollIntoViewIfNeeded();
+    await television.evaluate((row) => row.scrollIntoView({ block: 'center' }));
     await captureWatch(`permission-${sensorAvailability}-devices`);
     await television.click();
     await captureWatch(`live-sensors-${sensorAvailability}`);

@@ -30,10 +30,10 @@ export function FaceButton({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="absolute inset-x-[21%] bottom-0 h-1/4 min-h-12 items-center active:opacity-pressed"
+      className="absolute inset-x-[22%] bottom-0 h-[26%] min-h-12 items-center active:opacity-pressed"
       {...pressableProps}
     >
-      <View className="h-7 max-w-full flex-row items-center gap-1 rounded-full bg-surface-selected px-3">
+      <View className="h-7 min-w-[72px] max-w-full flex-row items-center justify-center gap-1 rounded-full bg-surface-selected px-2">
         {icon ? <Icon name={icon} size={13} color={iconColor} /> : null}
         <Text
           variant="caption"

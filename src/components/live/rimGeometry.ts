@@ -3,7 +3,7 @@ import { DEGREES_PER_RADIAN } from '../../core/pointing/angles';
 /** A round face is drawn in a square of this many units, and scaled to its size on screen. */
 export const FACE_UNITS = 200;
 export const FACE_CENTER = FACE_UNITS / 2;
-export const RIM_RADIUS = 94;
+const RIM_RADIUS = 94;
 
 function formatRimPoint(angleDeg: number): string {
   const angleRad = angleDeg / DEGREES_PER_RADIAN;

@@ -40,10 +40,7 @@ export function useLiveLabels(
         return { text: t('live.noAction'), tone: 'muted', icon: 'remove-circle-outline' };
       case 'outcome': {
         const { result, message } = status.outcome;
-        // The hub's own explanation is too long for the face. Activity shows it on the phone.
-        const shortMessage =
-          message.code === 'hub_rejected' ? { ...message, detail: null } : message;
-        return { text: formatActionMessage(shortMessage), ...OUTCOME_STYLES[result] };
+        return { text: formatActionMessage(message), ...OUTCOME_STYLES[result] };
       }
     }
   }

@@ -11,7 +11,7 @@ import { HOLD_TIMEOUT_MS, type ActionStatus } from './liveState';
 
 const STATUS_DISPLAY_MS = 4_000;
 
-export interface TriggerEvent {
+interface TriggerEvent {
   trigger: Trigger;
   deviceId: string;
   rotationSign?: RotationSign;
@@ -29,7 +29,7 @@ export interface ActionRunnerContext {
   dispatchAction(action: LiveAction): Promise<ActionOutcome>;
 }
 
-export interface ActionRunner {
+interface ActionRunner {
   runTrigger(event: TriggerEvent): void;
   /** Dispatches the action behind holdStatus, unless that prompt has expired or been replaced. */
   confirmHold(holdStatus: ActionStatus): void;

@@ -13,7 +13,7 @@ const PREVIOUS_DEVICE_MS = 4_000;
 /** The press event of a touch can arrive after its release event. */
 const PRESS_EVENT_DELAY_MS = 300;
 
-export interface LiveGesture {
+interface LiveGesture {
   kind: GestureKind;
   /** The device that was engaged at the gesture's onset. */
   deviceId: string | null;
@@ -32,13 +32,13 @@ export interface LiveTouchHandlers {
   cancelHold(): void;
 }
 
-export interface LiveController {
+interface LiveController {
   touchHandlers: LiveTouchHandlers;
   setEngagement(engagement: Engagement): void;
   /** Displays trigger without acting on it: a snap is displayed before its action is known. */
   showGesture(trigger: Trigger): void;
   handleGesture(gesture: LiveGesture): void;
-  /** Makes the touch in progress act on nothing, because it has become a drag. */
+  /** Makes the touch in progress act on nothing. */
   cancelTouch(): void;
   /** Returns to the initial state and cancels every timer. */
   reset(): void;

@@ -68,7 +68,7 @@ export const capture = {
     pointNow: 'Point now',
     holdStill: 'Hold still',
     practice: 'Practice',
-    practiceHint: 'Try any gesture. Nothing is sent.',
+    practiceHint: 'Try any gesture.\nNothing is sent.',
     recognized: 'Recognized',
     missed: 'Didn’t count',
     doneHint: 'Check your phone',

@@ -1,6 +1,5 @@
 export const watch = {
   notNow: 'Not now',
-  retry: 'Try again',
   notSetUp: { title: 'Not set up yet', hint: 'Open Tino on your phone to begin' },
   noRooms: { title: 'No rooms yet', hint: 'Add one in Tino on your phone' },
   idle: { title: 'Paused', hint: 'Tap to resume' },

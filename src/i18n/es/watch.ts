@@ -2,7 +2,6 @@ import type { watch as english } from '../en/watch';
 
 export const watch: typeof english = {
   notNow: 'Ahora no',
-  retry: 'Reintentar',
   notSetUp: { title: 'Sin configurar', hint: 'Abre Tino en el teléfono para empezar' },
   noRooms: { title: 'Aún no hay habitaciones', hint: 'Añade una en Tino desde el teléfono' },
   idle: { title: 'En pausa', hint: 'Toca para continuar' },

@@ -16,7 +16,7 @@ export function TriggerButtons({ onPress }: { onPress: (trigger: Trigger) => voi
           key={trigger}
           isPadded={false}
           onPress={() => onPress(trigger)}
-          className="min-h-14 grow basis-[30%] items-center justify-center gap-0.5 px-1 py-1.5"
+          className="min-h-14 grow basis-[30%] items-center gap-0.5 px-1 py-1.5"
         >
           <TriggerIcon trigger={trigger} />
           <Text variant="caption" font="medium" className="text-center">

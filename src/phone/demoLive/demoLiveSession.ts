@@ -16,7 +16,6 @@ const TICK_INTERVAL_MS = 50;
 export interface DemoLiveSession {
   store: StoreApi<LiveState>;
   touchHandlers: LiveTouchHandlers;
-  cancelTouch(): void;
   setDevices(devices: Device[]): void;
   aimAt(direction: Direction): void;
   performTrigger(trigger: Trigger): void;
@@ -65,7 +64,6 @@ export function createDemoLiveSession({
   return {
     store,
     touchHandlers: controller.touchHandlers,
-    cancelTouch: controller.cancelTouch,
     setDevices(devices) {
       tracker.setDevices(devices);
       trackDirection();

@@ -13,7 +13,7 @@ import type { DemoLiveSession } from './demoLiveSession';
 /** At this rate the top of the rim follows the finger. */
 const DRAG_DEG_PER_DP = 0.5;
 
-export interface DemoAim {
+interface DemoAim {
   headingDeg: SharedValue<number>;
   dragGesture: PanGesture;
   aimAtDevice: (device: Device) => void;
@@ -47,13 +47,11 @@ export function useDemoAim(session: DemoLiveSession, devices: Device[]): DemoAim
   const handleUpdate = useStableCallback(({ translationX }: { translationX: number }) => {
     const nextHeadingDeg = startHeadingDegRef.current - translationX * DRAG_DEG_PER_DP;
     headingDeg.set(nextHeadingDeg);
-    session.cancelTouch();
     session.aimAt({
       headingDeg: nextHeadingDeg,
       pitchDeg: getDragPitchDeg(devices, nextHeadingDeg),
     });
   });
-  const handleEnd = useStableCallback(() => session.touchHandlers.endTouch());
 
   const dragGesture = useMemo(
     () =>
@@ -63,9 +61,8 @@ export function useDemoAim(session: DemoLiveSession, devices: Device[]): DemoAim
         .activeOffsetX([-8, 8])
         .failOffsetY([-16, 16])
         .onStart(handleStart)
-        .onUpdate(handleUpdate)
-        .onEnd(handleEnd),
-    [handleStart, handleUpdate, handleEnd],
+        .onUpdate(handleUpdate),
+    [handleStart, handleUpdate],
   );
 
   function aimAtDevice(device: Device): void {

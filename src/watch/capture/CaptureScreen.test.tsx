@@ -32,7 +32,7 @@ describe('Point now', () => {
     const { watch } = await renderCapture(DIRECTION_REQUEST);
 
     expect(watch.getByText('Television')).toBeOnTheScreen();
-    expect(watch.getByText('2/3')).toBeOnTheScreen();
+    expect(watch.getByText('2/3 · Hold still')).toBeOnTheScreen();
     expect(watch.getByText('90°')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { FaceButtonProps } from '../../components/live/FaceButton';
 import { Text } from '../../components/Text';
@@ -29,11 +28,13 @@ export function DirectionPrompt({
   const { formatDegrees, formatNumber } = useFormatters();
   const isCountdown = phase !== 'recording';
   const heading = headingDeg === null ? '–' : formatDegrees(roundBearingDeg(headingDeg));
+  const isAiming = isCountdown || headingDeg === null;
+  const hint = t(isAiming ? 'capture.watch.aimHint' : 'capture.watch.holdStill');
 
   return (
     <WatchPrompt
       title={label}
-      hint={t(isCountdown ? 'capture.watch.aimHint' : 'capture.watch.holdStill')}
+      hint={step ? `${formatNumber(step.index + 1)}/${formatNumber(step.count)} · ${hint}` : hint}
       action={action}
       rim={
         isCountdown ? (
@@ -43,16 +44,15 @@ export function DirectionPrompt({
         )
       }
     >
-      <View className="flex-row gap-1.5 pt-1">
-        <Text variant="caption" font="medium" tone="primary" allowFontScaling={false}>
-          {t(isCountdown ? 'capture.watch.getReady' : 'capture.watch.pointNow')}
-        </Text>
-        {step ? (
-          <Text variant="caption" font="mono" tone="muted" allowFontScaling={false}>
-            {`${formatNumber(step.index + 1)}/${formatNumber(step.count)}`}
-          </Text>
-        ) : null}
-      </View>
+      <Text
+        variant="caption"
+        font="medium"
+        tone="primary"
+        allowFontScaling={false}
+        className="pt-1"
+      >
+        {t(isCountdown ? 'capture.watch.getReady' : 'capture.watch.pointNow')}
+      </Text>
       <Figure value={isCountdown ? formatNumber(countdownSeconds) : heading} />
     </WatchPrompt>
   );

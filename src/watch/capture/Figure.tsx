@@ -15,7 +15,7 @@ export function Figure({ value, suffix }: FigureProps): ReactElement {
       variant="display"
       font="mono"
       allowFontScaling={false}
-      style={{ fontSize: 38, lineHeight: 44 }}
+      style={{ fontSize: 38, lineHeight: 44, height: 44 }}
     >
       {value}
       {suffix ? (

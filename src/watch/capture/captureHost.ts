@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../../core/subscription';
 import type { WatchRuntime } from '../runtime/createWatchRuntime';
 import { startHostedSession, type HostedSession, type HostedSessionState } from './hostedSession';
 
-export type CaptureEndReason = CaptureVerdict | 'disconnected';
+type CaptureEndReason = CaptureVerdict | 'disconnected';
 
 /** A phone that repeats no request for this long is disconnected. */
 const REQUEST_TIMEOUT_MS = 5_000;
@@ -20,7 +20,7 @@ const CLOSE_DELAYS_MS: Record<CaptureEndReason, number> = {
   cancelled: 300,
 };
 
-export interface CaptureHostState {
+interface CaptureHostState {
   /** Null while there is nothing to display. */
   session: HostedSessionState | null;
   endReason: CaptureEndReason | null;

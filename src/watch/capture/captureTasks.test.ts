@@ -44,6 +44,25 @@ describe('a direction', () => {
     expect(session.getState().events).toMatchObject([{ direction: createDirectionMatcher(200) }]);
   });
 
+  it('is streamed during the countdown', async () => {
+    const { advanceTime, startSession } = await createCaptureFixture();
+    const session = startSession();
+
+    await advanceTime(100);
+
+    expect(session.directions).toEqual([createDirectionMatcher(90)]);
+  });
+
+  it('is not captured from a hanging arm', async () => {
+    const { advanceTime, aimAt, startSession } = await createCaptureFixture();
+    await aimAt(90, -85);
+    const session = startSession();
+
+    await advanceTime(DIRECTION_CAPTURE_MS);
+
+    expect(session.getState()).toMatchObject({ status: 'recording', events: [] });
+  });
+
   it('selects its room on the watch', async () => {
     const { advanceTime, startSession, watch } = await createCaptureFixture();
     startSession();

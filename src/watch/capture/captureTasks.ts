@@ -25,12 +25,12 @@ import { createDirectionTask, DIRECTION_INTERVAL_MS } from './directionTask';
 import type { MeasurementTask } from './measurement';
 import { throttleCalls } from './throttleCalls';
 
-export interface CaptureTask extends MeasurementTask {
+interface CaptureTask extends MeasurementTask {
   getSampleRateHz?(): number | null;
   getRecordingCsv?(): string | null;
 }
 
-export interface CaptureOutput {
+interface CaptureOutput {
   /** Includes the events that the phone received before the session was interrupted. */
   getEventCount(): number;
   addEvent(event: CaptureEvent): void;

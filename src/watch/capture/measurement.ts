@@ -12,7 +12,7 @@ export interface MeasurementState {
   countdownSeconds: number;
   /** The share of the required still time that has passed, from 0 to 1. */
   stillnessProgress: number;
-  /** The live heading, and then the captured one. */
+  /** The live heading; null while the arm is not raised. */
   headingDeg: number | null;
 }
 
@@ -35,6 +35,8 @@ interface MeasurementContext {
 export interface MeasurementTask {
   needsCompass: boolean;
   hasCountdown: boolean;
+  /** Receives the samples of the countdown. */
+  createCountdownSink?(forearmAxisSign: ForearmAxisSign): SensorSink;
   /** Called again each time the app returns to the foreground. */
   createSink(context: MeasurementContext): SensorSink;
 }
@@ -79,7 +81,7 @@ export function startMeasurement(
 
   function startTask(forearmAxisSign: ForearmAxisSign, availability: SensorAvailability): void {
     if (!task) return finishMeasurement();
-    sink = null;
+    sink = task.createCountdownSink?.(forearmAxisSign) ?? null;
     runCountdown(task.hasCountdown ? COUNTDOWN_SECONDS : 0, () => {
       sink = task.createSink({ forearmAxisSign, availability, updateState, finishMeasurement });
       updateState({ phase: 'recording' });

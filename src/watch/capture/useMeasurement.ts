@@ -11,7 +11,7 @@ import {
 
 const RESULT_DISPLAY_MS = 1_500;
 
-export interface LocalMeasurement extends MeasurementState {
+interface LocalMeasurement extends MeasurementState {
   isTimedOut: boolean;
   restart: () => void;
 }

@@ -12,6 +12,8 @@ interface WatchListItemProps {
   count?: string;
   /** Undefined for a row that is an action and not an option. */
   isSelected?: boolean;
+  /** An outlined row, which belongs to the filled row above it. */
+  isNested?: boolean;
   onPress: () => void;
 }
 
@@ -21,15 +23,17 @@ export function WatchListItem({
   icon,
   count,
   isSelected,
+  isNested = false,
   onPress,
 }: WatchListItemProps): ReactElement {
+  const fillClassName = isSelected ? 'bg-surface-selected' : 'bg-surface-raised';
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={accessibilityLabel ?? label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className={`mb-1 min-h-12 flex-row items-center gap-2 rounded-full px-4 py-1 active:opacity-pressed ${isSelected ? 'bg-surface-selected' : 'bg-surface-raised'}`}
+      className={`mb-1 min-h-12 flex-row items-center gap-2 rounded-full px-4 py-1 active:opacity-pressed ${isNested ? 'border border-outline-strong' : fillClassName}`}
     >
       {icon}
       <Text

@@ -35,7 +35,7 @@ export function WatchPrompt({
     <View className="flex-1">
       {rim}
       <View
-        className={`absolute inset-x-[12%] top-[10%] items-center justify-center ${action ? 'bottom-1/4' : 'bottom-[14%]'}`}
+        className={`absolute inset-x-[12%] top-[9%] items-center justify-center ${action ? 'bottom-[27%]' : 'bottom-[14%]'}`}
       >
         {icon ? <Icon name={icon} size={34} tone={tone} /> : children}
         <Text

@@ -21,7 +21,7 @@ const TOUCH_EVENT_DELAY_MS = 150;
 /** The motor starts late and rings on after the pattern ends. */
 const VIBRATION_MARGIN_MS = 120;
 
-export interface LiveSessionState extends LiveState {
+interface LiveSessionState extends LiveState {
   /** Null until the first check has finished. */
   sensorAvailability: SensorAvailability | null;
   isIdle: boolean;

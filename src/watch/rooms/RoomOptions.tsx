@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import type { PointingLocation } from '../../core/live/pointingLocation';
@@ -27,10 +26,11 @@ export function RoomOptions({
   const options = positions.length > 0 ? [defaultPosition, ...positions] : [];
 
   return (
-    <View className="pl-3">
+    <>
       {options.map(({ id, name }) => (
         <WatchListItem
           key={id ?? room.id}
+          isNested
           label={name}
           icon={<Icon name="location-outline" size={16} />}
           isSelected={id === (position?.id ?? null)}
@@ -39,11 +39,12 @@ export function RoomOptions({
       ))}
       {(position ?? room).referenceHeadingDeg === null ? null : (
         <WatchListItem
+          isNested
           label={t('watch.realign.title')}
           icon={<Icon name="compass-outline" size={16} tone="primary" />}
           onPress={onRealign}
         />
       )}
-    </View>
+    </>
   );
 }

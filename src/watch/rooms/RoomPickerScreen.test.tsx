@@ -1,4 +1,5 @@
-import { userEvent } from '@testing-library/react-native';
+import { act, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createPosition, createRoom } from '../../../test/factories';
 import { renderWatch } from '../../../test/harness/renderApps';
@@ -39,6 +40,14 @@ it('returns to Live with Back', async () => {
   const { watch } = await openRoomPicker();
 
   await userEvent.press(watch.getByRole('button', { name: 'Back' }));
+
+  expect(watch.getByText('No device')).toBeOnTheScreen();
+});
+
+it('returns to Live with the back key', async () => {
+  const { watch } = await openRoomPicker();
+
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
   expect(watch.getByText('No device')).toBeOnTheScreen();
 });

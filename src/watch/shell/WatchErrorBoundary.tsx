@@ -15,7 +15,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
       tone="error"
       title={t('watch.crash.title')}
       hint={t('watch.crash.hint')}
-      action={{ label: t('watch.retry'), onPress: onRetry }}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
     />
   );
 }

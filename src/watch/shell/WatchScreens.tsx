@@ -20,6 +20,7 @@ import {
 } from '../runtime/WatchRuntimeContext';
 import { NoticeScreen } from './NoticeScreen';
 import { NotSetUpScreen } from './NotSetUpScreen';
+import { useBackKey } from './useBackKey';
 import { useWatchNavigation } from './useWatchNavigation';
 import { useWatchNotice } from './useWatchNotice';
 
@@ -72,10 +73,17 @@ export function WatchScreens(): ReactElement {
     }
   }
 
+  function getBackAction(): (() => void) | null {
+    if (isCapturing) return captureHost.cancelSession;
+    if (notice) return dismissNotice;
+    return screen === 'live' ? null : closeScreen;
+  }
+
   const cover = renderCover();
   const isLiveVisible = cover === null;
   const isCovered = !isLiveVisible || isIdle;
 
+  useBackKey(getBackAction());
   useEffect(() => liveSession.setVisible(isLiveVisible), [liveSession, isLiveVisible]);
   useEffect(() => liveSession.start(), [liveSession]);
   useEffect(() => captureHost.start(), [captureHost]);

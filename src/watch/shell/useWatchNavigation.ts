@@ -4,9 +4,9 @@ import type { PointingLocation } from '../../core/live/pointingLocation';
 import type { SensorAvailability } from '../../core/sensors/samples';
 import { usePreferencesStore } from '../runtime/WatchRuntimeContext';
 
-export type WatchScreen = 'live' | 'rooms' | 'devices' | 'realign' | 'calibration';
+type WatchScreen = 'live' | 'rooms' | 'devices' | 'realign' | 'calibration';
 
-export interface WatchNavigation {
+interface WatchNavigation {
   screen: WatchScreen;
   openScreen: (screen: WatchScreen) => void;
   closeScreen: () => void;
