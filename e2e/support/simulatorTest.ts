@@ -9,7 +9,7 @@ import { createSimulatorDriver, type SimulatorDriver } from './simulatorDriver';
  * in, which leaves the sheet displaced. No user can scroll such a container.
  */
 function preventClippedScrolling() {
-  document.addEventListener(
+  window.addEventListener(
     'scroll',
     ({ target }) => {
       if (!(target instanceof HTMLElement)) return;
