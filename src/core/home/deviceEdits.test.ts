@@ -32,7 +32,7 @@ describe('renameDevice', () => {
   const rooms = [createRoom({ referenceHeadingDeg: 90, referenceName: lamp.name })];
 
   it('renames the reference that names the device', () => {
-    const renamedHome = renameDevice({ ...home, rooms }, lamp.id, 'Reading lamp');
+    const renamedHome = renameDevice({ ...home, rooms }, lamp, 'Reading lamp');
 
     expect(renamedHome.rooms[0]?.referenceName).toBe('Reading lamp');
   });
@@ -40,7 +40,7 @@ describe('renameDevice', () => {
   it('keeps a reference that can name another device', () => {
     const devices = [lamp, createDevice({ name: lamp.name })];
 
-    const renamedHome = renameDevice({ ...home, rooms, devices }, lamp.id, 'Reading lamp');
+    const renamedHome = renameDevice({ ...home, rooms, devices }, lamp, 'Reading lamp');
 
     expect(renamedHome.rooms).toEqual(rooms);
   });

@@ -55,14 +55,12 @@ export function updateDevice(home: Home, deviceId: string, patch: DevicePatch): 
   };
 }
 
-/** Also renames the references that name the device, unless its room has two of that name. */
-export function renameDevice(home: Home, deviceId: string, name: string): Home {
-  const device = home.devices.find(({ id }) => id === deviceId);
-  if (!device) return home;
-  const { roomId, name: previousName } = device;
+/** Also renames the references to savedDevice.name, unless its room has two of that name. */
+export function renameDevice(home: Home, savedDevice: Device, name: string): Home {
+  const { id: deviceId, roomId, name: previousName } = savedDevice;
   const renamedHome = updateDevice(home, deviceId, { name });
   const isNameShared = home.devices.some(
-    (other) => other !== device && other.roomId === roomId && other.name === previousName,
+    (other) => other.id !== deviceId && other.roomId === roomId && other.name === previousName,
   );
   if (isNameShared) return renamedHome;
 

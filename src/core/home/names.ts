@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../model/limits';
 import type { Result } from '../result';
 
-export type NameErrorCode = 'name_empty' | 'name_too_long';
+type NameErrorCode = 'name_empty' | 'name_too_long';
 
 /** Excludes the zero-width joiner and non-joiner, which emoji and some scripts need. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060]/g;

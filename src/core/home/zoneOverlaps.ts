@@ -17,7 +17,7 @@ export interface ZoneOverlap {
 }
 
 /** Bands that only touch do not intersect. */
-export function hasPitchIntersection(first: Zone, second: Zone): boolean {
+function hasPitchIntersection(first: Zone, second: Zone): boolean {
   'worklet';
   return first.pitchMinDeg < second.pitchMaxDeg && second.pitchMinDeg < first.pitchMaxDeg;
 }

@@ -16,6 +16,7 @@ import { DeleteButton } from '../homeDraft/DeleteButton';
 import { SaveFooter } from '../homeDraft/SaveFooter';
 import { useDraftNavigation } from '../homeDraft/useDraftNavigation';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
+import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { findInvalidField } from './deviceValidation';
 import { IdentitySection } from './IdentitySection';
 import { ZoneSection } from './ZoneSection';
@@ -41,6 +42,9 @@ export function DeviceEditor({
   isNew,
 }: DeviceEditorProps): ReactElement {
   const { t } = useTranslation();
+  const savedDevice = useHomeStore((state) =>
+    state.home.devices.find(({ id }) => id === device.id),
+  );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   // A missing entity or room goes above the compass. The order is fixed, so fields never jump.
   const [isIdentityFirst] = useState(device.entityId === null || device.roomId === null);
@@ -54,7 +58,8 @@ export function DeviceEditor({
 
   function saveDevice(): boolean {
     setHasSubmitted(true);
-    return invalidField === null && draft.saveEdits((home) => renameDevice(home, device.id, name));
+    if (invalidField !== null) return false;
+    return draft.saveEdits((home) => renameDevice(home, savedDevice ?? device, name));
   }
 
   const { dialogs, openScreen, saveAndLeave, deleteAndLeave } = useDraftNavigation(

@@ -132,6 +132,17 @@ describe('Device Editor', () => {
     expect(await saveLamp(apps)).toMatchObject(expectedFields);
   });
 
+  it('renames the reference although a keystroke matches another device name', async () => {
+    const rooms = [createRoom({ referenceHeadingDeg: 0, referenceName: 'Floor lamp' })];
+    const apps = await renderPhone({ home: { ...home, rooms }, route });
+
+    fireEvent.changeText(apps.phone.getByLabelText('Name'), 'Television');
+    fireEvent.changeText(apps.phone.getByLabelText('Name'), 'Television lamp');
+    await pressButton(apps, 'Save');
+
+    expect(apps.getHome().rooms[0]?.referenceName).toBe('Television lamp');
+  });
+
   it('moves the device to another room', async () => {
     const apps = await renderPhone({ home, route });
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationRow } from '../../components/NavigationRow';
-import { moveDevice, renameDevice } from '../../core/home/deviceEdits';
+import { moveDevice, updateDevice } from '../../core/home/deviceEdits';
 import type { Device } from '../../core/model/device';
 import { NameField } from '../homeDraft/NameField';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
@@ -35,7 +35,7 @@ export function IdentitySection({
         placeholder={t('devices.namePlaceholder')}
         hint={t('devices.nameHint')}
         hasSubmitted={hasSubmitted}
-        onChangeText={(text) => draft.applyEdit((home) => renameDevice(home, device.id, text))}
+        onChangeText={(name) => draft.applyEdit((home) => updateDevice(home, device.id, { name }))}
       />
       <EntityRow draft={draft} device={device} isInvalid={hasSubmitted && isEntityInvalid} />
       <NavigationRow

@@ -19,7 +19,7 @@ export function ZoneWarnings({ device, roomDevices }: ZoneWarningsProps): ReactE
   const { t } = useTranslation();
   const { formatOverlap } = useZoneText();
   return (
-    <View aria-live="polite" className="items-center">
+    <View aria-live="polite" collapsable={false} className="items-center">
       {!device.enabled && <WarningLine text={t('devices.zone.disabledHint')} />}
       {device.roomId === null && <WarningLine text={t('devices.room.noneHint')} />}
       {!hasDirection(device) && <WarningLine text={t('devices.status.needsDirection')} />}
