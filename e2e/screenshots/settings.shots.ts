@@ -20,6 +20,26 @@ test('settings with a hub', async ({ simulator, capturePhone }) => {
   await capturePhone('about');
 });
 
+test('settings after failures', async ({ simulator, capturePhone }) => {
+  await simulator.openApps({ home, route: '/settings' });
+  await simulator.page.evaluate(() => {
+    const { hubStore } = window.simulator.appStore.getState().phone!.runtime;
+    hubStore.getState().reportUnauthorized(hubStore.getState().connection!.id);
+  });
+  await capturePhone('settings-check-token');
+
+  await simulator.page.evaluate(() => {
+    const { storage } = window.simulator.appStore.getState().phone!.runtime.services;
+    const { setString } = storage;
+    storage.setString = (key, value) => {
+      if (!value.includes('"instantSnap":true')) return setString(key, value);
+      throw new Error('ENOSPC');
+    };
+  });
+  await simulator.phone.getByRole('switch', { name: 'Instant snap' }).click();
+  await capturePhone('settings-write-failure');
+});
+
 test('settings in demo mode', async ({ simulator, capturePhone }) => {
   const { phone } = simulator;
   await simulator.openApps({ mode: 'demo', home, route: '/settings' });

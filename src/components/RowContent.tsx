@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../theme/tokens';
@@ -8,6 +8,8 @@ import { Text } from './Text';
 export interface RowContentProps {
   icon?: IconTileProps['icon'];
   title: string;
+  /** A Badge beside the title, which leaves the caption the full width. */
+  titleBadge?: ReactNode;
   /** Colors the title and the icon: `error` marks a destructive row. */
   tone?: Tone;
   caption?: string;
@@ -19,6 +21,7 @@ export interface RowContentProps {
 export function RowContent({
   icon,
   title,
+  titleBadge,
   tone,
   caption,
   captionTone = 'muted',
@@ -28,9 +31,12 @@ export function RowContent({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
-        <Text font="medium" tone={tone}>
-          {title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text font="medium" tone={tone} className="shrink">
+            {title}
+          </Text>
+          {titleBadge}
+        </View>
         {caption ? (
           <Text variant="caption" font={captionFont} tone={captionTone}>
             {caption}

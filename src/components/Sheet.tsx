@@ -70,6 +70,7 @@ function SheetPanel({
       animationConfigs={LONG_TIMING}
       enablePanDownToClose
       enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableContentPanningGesture={false}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

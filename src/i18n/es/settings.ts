@@ -28,7 +28,7 @@ export const settings: typeof english = {
   demo: {
     title: 'Modo demo',
     caption: 'Usa un hub simulado. No cambia nada en tu casa.',
-    entities: { title: 'Dispositivos de la demo', caption: 'Añádelos, nómbralos y mira su estado' },
+    entities: { title: 'Dispositivos de la demo', caption: 'Añádelos y mira su estado' },
     live: { title: 'Probar sin reloj', caption: 'Apunta y chasquea en esta pantalla' },
     enter: {
       title: '¿Iniciar la demo?',

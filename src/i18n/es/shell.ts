@@ -35,7 +35,7 @@ export const shell: typeof english = {
   },
   storage: {
     corrupt: {
-      title: 'Hay datos que no se pueden leer',
+      title: 'Hay datos ilegibles',
       message:
         'Tino no los ha modificado. Puedes seguir sin ellos y restaurar una copia de seguridad, si tienes una.',
     },
@@ -57,7 +57,7 @@ export const shell: typeof english = {
       'Tino no pudo escribir en el almacenamiento del teléfono. Libera espacio e inténtalo de nuevo.',
   },
   pendingWipe: {
-    title: 'Falta borrar el reloj',
-    message: 'Se hará la próxima vez que se conecte a este teléfono.',
+    title: 'El reloj aún tiene datos',
+    message: 'Se borrarán la próxima vez que se conecte a este teléfono.',
   },
 };

@@ -1,7 +1,7 @@
 import type { welcome as english } from '../en/welcome';
 
 export const welcome: typeof english = {
-  tagline: 'Apunta a una luz. Chasquea los dedos.\nTu reloj hace el resto.',
+  tagline: 'Apunta y chasquea los dedos.\nTu reloj hace el resto.',
   connect: 'Conectar hub',
   tryDemo: 'Probar la demo',
   restore: 'Restaurar una copia',

@@ -37,7 +37,7 @@ export function ConnectionSection(): ReactElement {
         title={status ? t('settings.hub.title') : t('settings.hub.connect')}
         caption={hubAddress ?? t('settings.hub.connectCaption')}
         captionFont={status ? 'mono' : 'regular'}
-        trailing={
+        titleBadge={
           status && <Badge label={t(`settings.hub.status.${status}`)} tone={STATUS_TONES[status]} />
         }
         onPress={() => router.push('/hub')}

@@ -24,7 +24,7 @@ const CONTENT_BOX = { width: 390, height: 350, centerX: 48, centerY: -128 };
 
 const TELEVISION = { icon: 'tv', headingDeg: -17, ringRadius: 270, colorIndex: 4 } as const;
 const THERMOSTAT = { icon: 'thermometer', headingDeg: 82, ringRadius: 190, colorIndex: 2 } as const;
-const LAMP = { headingDeg: 32, radius: 214, colorIndex: 1 };
+const LAMP = { headingDeg: 32, radius: 214, outlineColor: '#c98f0a' };
 const ZONE_WIDTH_DEG = 22;
 const GLOW_RADIUS = 64;
 const GLOW_COLOR = '#ffd666';
@@ -100,7 +100,6 @@ function RoomLayer(): ReactElement {
 }
 
 function AnimatedLayer(): ReactElement {
-  const lampColor = useTheme().getZoneColor(LAMP.colorIndex);
   const glowId = useId();
   const beamHeadingDeg = useSharedValue<number>(TELEVISION.headingDeg);
   const lampOpacity = useSharedValue(0);
@@ -123,9 +122,6 @@ function AnimatedLayer(): ReactElement {
         </CenteredSvg>
       </Animated.View>
       <PolarView headingDeg={LAMP.headingDeg} radius={LAMP.radius}>
-        <Icon name="bulb-outline" size={42} color={lampColor} />
-      </PolarView>
-      <PolarView headingDeg={LAMP.headingDeg} radius={LAMP.radius}>
         <Animated.View style={lampStyle}>
           <CenteredSvg radius={GLOW_RADIUS}>
             <Defs>
@@ -138,9 +134,12 @@ function AnimatedLayer(): ReactElement {
             <Circle r={GLOW_RADIUS} fill={`url(#${glowId})`} />
           </CenteredSvg>
           <View className="absolute inset-0 items-center justify-center">
-            <Icon name="bulb" size={42} color={lampColor} />
+            <Icon name="bulb" size={42} color={GLOW_COLOR} />
           </View>
         </Animated.View>
+      </PolarView>
+      <PolarView headingDeg={LAMP.headingDeg} radius={LAMP.radius}>
+        <Icon name="bulb-outline" size={42} color={LAMP.outlineColor} />
       </PolarView>
     </>
   );
