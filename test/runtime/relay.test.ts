@@ -42,6 +42,31 @@ it('measures the clock offset first when the watch has just started', async () =
   expect(outcome.result).toBe('ok');
 });
 
+it('succeeds when the watch has just started and the phone app needs 2 s to start', async () => {
+  const readyTimeMs = apps.clock.getTimeMs() + 2_000;
+  apps.setLinkFault(() => [Math.max(0, readyTimeMs - apps.clock.getTimeMs())]);
+  apps.phone.kill();
+  apps.clock.startTimer(apps.phone.restart, 2_000);
+  apps.watch.restart();
+
+  const outcome = await apps.performAction();
+
+  expect(outcome.result).toBe('ok');
+});
+
+it('restores the full timeout at the round trip after a delayed clock reply', async () => {
+  apps.setDeliveryDelays('clock_reply', [3_000]);
+  apps.watch.restart();
+  apps.watch.runtime.setActive(true);
+  await apps.clock.advanceTime(3_000);
+  apps.hub.setFault({ replyDelayMs: 2_000 });
+  await apps.performAction();
+
+  const outcome = await apps.performAction();
+
+  expect(outcome.result).toBe('ok');
+});
+
 describe('a repeated request', () => {
   it('is executed once', async () => {
     apps.setDeliveryDelays('relay_request', [0, 0, 900]);

@@ -1,4 +1,5 @@
 import { createFailedOutcome, OFFLINE_OUTCOME } from '../../src/core/actions/failureOutcomes';
+import { PENDING_TARGET_TIMEOUT_MS } from '../../src/core/actions/pendingTargets';
 import { HUB_TIMEOUT_MS } from '../../src/core/hub/hubClient';
 import { PROBE_INTERVAL_MS } from '../../src/watch/runtime/hubProbe';
 import {
@@ -100,7 +101,7 @@ describe('the route', () => {
   });
 });
 
-describe('the other route', () => {
+describe('the fallback route', () => {
   it('is the phone when the direct read before the POST fails', async () => {
     blockHubFor('watch');
 
@@ -128,6 +129,18 @@ describe('the other route', () => {
     await apps.performAction();
 
     expect(listPostSenders()).toEqual(['watch']);
+  });
+
+  it('is the hub when the watch has just started and the phone app does not answer', async () => {
+    apps.phone.kill();
+    apps.hub.setFault({ replyDelayMs: 300 });
+    apps.watch.restart();
+    apps.watch.runtime.setActive(true);
+    await apps.settleMessages();
+
+    const outcome = await apps.performAction();
+
+    expect(outcome.result).toBe('ok');
   });
 
   it('is not tried when the hub applies the POST and drops the socket', async () => {
@@ -162,6 +175,42 @@ describe('the other route', () => {
     await apps.clock.advanceTime(HUB_TIMEOUT_MS);
 
     expect(handleOutcome).toHaveBeenCalledWith(OFFLINE_OUTCOME);
+  });
+});
+
+describe('a temperature step after the route has changed from relay to direct', () => {
+  beforeEach(() => apps.watch.services.network.setConnected(false));
+
+  it('adds to a relayed step that is still running', async () => {
+    apps.hub.setFault(({ method }) => (method === 'getEntityState' ? { replyDelayMs: 500 } : {}));
+    void apps.watch.runtime.dispatchAction(STEP_THERMOSTAT);
+    apps.watch.services.network.setConnected(true);
+    await apps.settleMessages();
+
+    await apps.performAction(STEP_THERMOSTAT);
+
+    expect(apps.hub.listPosts().map(({ call }) => call?.data.temperature)).toEqual([22, 23]);
+  });
+
+  it('is direct when the phone did not answer the previous step', async () => {
+    apps.phone.kill();
+    await apps.performAction(STEP_THERMOSTAT);
+    apps.watch.services.network.setConnected(true);
+    await apps.settleMessages();
+
+    await apps.performAction(STEP_THERMOSTAT);
+
+    expect(listPostSenders()).toEqual(['watch']);
+  });
+
+  it('is direct once the pending target of the phone has expired', async () => {
+    await apps.performAction(STEP_THERMOSTAT);
+    apps.watch.services.network.setConnected(true);
+    await apps.clock.advanceTime(PENDING_TARGET_TIMEOUT_MS);
+
+    await apps.performAction(STEP_THERMOSTAT);
+
+    expect(listPostSenders()).toEqual(['phone', 'watch']);
   });
 });
 

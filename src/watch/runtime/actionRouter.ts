@@ -3,7 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ActionCommand } from '../../core/actions/actionCommand';
 import { createActionExecutor, type ActionRequest } from '../../core/actions/actionExecutor';
 import { createFailedOutcome } from '../../core/actions/failureOutcomes';
+import { PENDING_TARGET_TIMEOUT_MS } from '../../core/actions/pendingTargets';
 import { sendWithDeadline } from '../../core/actions/sendWithDeadline';
+import { getTemperatureStep } from '../../core/actions/targetTemperature';
 import { DEMO_TEMPERATURE_UNIT } from '../../core/demo/demoTemperatureUnit';
 import { HUB_TIMEOUT_MS } from '../../core/hub/hubClient';
 import type { RouteExecution } from '../../core/link/linkMessages';
@@ -41,6 +43,8 @@ export function createActionRouter(
   const { clock } = context.services;
   const executor = createActionExecutor(clock);
   const demoReplica = startDemoReplica(context);
+  /** Only the phone knows the target of a relayed temperature step, so the next steps go there. */
+  let relayStepsUntilMs = -Infinity;
 
   /** A fallback can wait in the executor's queue behind a newer action, whose deadline is later. */
   async function executeWithinDeadline(request: ActionRequest): Promise<RouteExecution> {
@@ -89,11 +93,17 @@ export function createActionRouter(
     if (!action.snapshot.hub) return createFailedOutcome('no_hub');
     if (needsToken) return createFailedOutcome('check_token');
 
-    const executePreferred = route === 'direct' ? executeDirectly : executeOnPhone;
-    const executeFallback = route === 'direct' ? executeOnPhone : executeDirectly;
+    const timeMs = clock.getTimeMs();
+    const isStep = getTemperatureStep(action.command) !== null;
+    if (isStep && route === 'relay') relayStepsUntilMs = timeMs + PENDING_TARGET_TIMEOUT_MS;
+    const prefersRelay = route !== 'direct' || (isStep && timeMs < relayStepsUntilMs);
+
+    const executePreferred = prefersRelay ? executeOnPhone : executeDirectly;
+    const executeFallback = prefersRelay ? executeDirectly : executeOnPhone;
     const { outcome, isPostSent } = await executePreferred(action);
-    if (isPostSent || outcome.result !== 'offline') return outcome;
-    return (await executeFallback(action)).outcome;
+    if (outcome.result !== 'offline') return outcome;
+    relayStepsUntilMs = -Infinity;
+    return isPostSent ? outcome : (await executeFallback(action)).outcome;
   }
 
   async function executeInDemo(action: Action, device: Device): Promise<ActionOutcome> {

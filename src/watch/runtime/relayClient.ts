@@ -5,8 +5,8 @@ import type { WatchContext } from './watchContext';
 
 /** The phone's deadline precedes the watch's by this much, which absorbs clock drift. */
 const DEADLINE_MARGIN_MS = 250;
-/** A slower round trip would underestimate the clock offset and shorten the next deadline. */
-const MAX_PRECISE_ROUND_TRIP_MS = 1_000;
+/** An unanswered clock request ends this long before the deadline, for the direct route to use. */
+const FALLBACK_RESERVE_MS = 1_000;
 
 type PhoneRequest = LinkMessageOf<'clock_request' | 'relay_request'>;
 type PhoneReply = LinkMessageOf<'clock_reply' | 'relay_reply'>;
@@ -51,6 +51,15 @@ export function createRelayClient({ services, messenger }: WatchContext): RelayC
     });
   }
 
+  /** A round trip bounds the offset. A previous value within the bounds is the better estimate. */
+  function updateClockOffset(phoneTimeMs: number, startTimeMs: number): void {
+    const minOffsetMs = phoneTimeMs - clock.getTimeMs();
+    const maxOffsetMs = phoneTimeMs - startTimeMs;
+    if (clockOffsetMs === null || clockOffsetMs < minOffsetMs || clockOffsetMs > maxOffsetMs) {
+      clockOffsetMs = minOffsetMs;
+    }
+  }
+
   async function sendRequest(
     request: PhoneRequest,
     deadlineMs: number,
@@ -60,14 +69,7 @@ export function createRelayClient({ services, messenger }: WatchContext): RelayC
     // A failed send can still be delivered, so only the reply or the deadline ends the wait.
     void messenger.sendMessage(request);
     const reply = await pendingReply;
-    if (!reply) return null;
-
-    const timeMs = clock.getTimeMs();
-    const isDeadlineRefused = reply.type === 'relay_reply' && reply.execution === null;
-    const isPrecise = timeMs - startTimeMs <= MAX_PRECISE_ROUND_TRIP_MS;
-    if (isPrecise || isDeadlineRefused || clockOffsetMs === null) {
-      clockOffsetMs = reply.phoneTimeMs - timeMs;
-    }
+    if (reply) updateClockOffset(reply.phoneTimeMs, startTimeMs);
     return reply;
   }
 
@@ -94,7 +96,7 @@ export function createRelayClient({ services, messenger }: WatchContext): RelayC
   return {
     measureClockOffset,
     async relayCommand(command, baseUrl, deadlineMs) {
-      if (clockOffsetMs === null) await measureClockOffset(deadlineMs);
+      if (clockOffsetMs === null) await measureClockOffset(deadlineMs - FALLBACK_RESERVE_MS);
       const execution = await attemptRelay(command, baseUrl, deadlineMs);
       if (execution) return execution;
       // The refusal has corrected the clock offset, and the phone never executes a refused ID.
