@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getTimestamp } from '../../core/clock';
-import type { HubClient, HubCredentials, HubErrorCode } from '../../core/hub/hubClient';
+import type { HubClient, HubCredentials, HubErrorCode, HubResult } from '../../core/hub/hubClient';
+import { observeHubResults } from '../../core/hub/observeHubResults';
 import type { HubToken } from '../../core/link/linkMessages';
-import { observeUnauthorized } from '../../core/link/observeUnauthorized';
 import {
   hubConnectionSchema,
   type HubConnection,
@@ -82,6 +82,11 @@ export function createHubStore(
     store.setState({ connection, needsToken: status === 'unauthorized' });
   }
 
+  function handleHubResult(connectionId: string, result: HubResult): void {
+    if (result.ok && getConnection()?.status === 'unreachable') setStatus(connectionId, 'ok');
+    if (!result.ok && result.errorCode === 'unauthorized') setStatus(connectionId, 'unauthorized');
+  }
+
   async function readToken(connection: HubConnection): Promise<string | null> {
     const token = await tokens.readToken(connection.tokenRef);
     if (getConnection() === connection) {
@@ -127,8 +132,8 @@ export function createHubStore(
     disconnectHub: () => enqueueChange(disconnectHub),
     loadToken,
     createHubClient: ({ connectionId, baseUrl, token }) =>
-      observeUnauthorized(services.createHubClient({ baseUrl, token }), () =>
-        setStatus(connectionId, 'unauthorized'),
+      observeHubResults(services.createHubClient({ baseUrl, token }), (result) =>
+        handleHubResult(connectionId, result),
       ),
     reportUnauthorized: (connectionId) => setStatus(connectionId, 'unauthorized'),
   }));

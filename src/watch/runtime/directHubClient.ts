@@ -1,6 +1,6 @@
 import type { HubClient } from '../../core/hub/hubClient';
+import { observeHubResults } from '../../core/hub/observeHubResults';
 import type { HubToken } from '../../core/link/linkMessages';
-import { observeUnauthorized } from '../../core/link/observeUnauthorized';
 import { isTokenFor } from './tokenStore';
 import type { WatchContext } from './watchContext';
 
@@ -24,7 +24,9 @@ export function createDirectHubClient(
   { services, observationStore }: WatchContext,
   { connectionId, baseUrl, token }: HubToken,
 ): HubClient {
-  return observeUnauthorized(services.createHubClient({ baseUrl, token }), () =>
-    observationStore.setState({ rejectedConnectionId: connectionId }),
-  );
+  return observeHubResults(services.createHubClient({ baseUrl, token }), (result) => {
+    if (!result.ok && result.errorCode === 'unauthorized') {
+      observationStore.setState({ rejectedConnectionId: connectionId });
+    }
+  });
 }
