@@ -1,6 +1,7 @@
 import { createConfiguredHome } from '../../dev/simulator/configuredHome';
 import { PROTOCOL_VERSION } from '../../src/core/link/frames';
 import type { SensorReport } from '../../src/watch/runtime/observationStore';
+import storedData from '../../test/runtime/storedDataVersion1.json';
 import type { SimulatorDriver } from '../support/simulatorDriver';
 import { test } from './screenshotTest';
 
@@ -78,4 +79,10 @@ test('watch link after the first sync', async ({ simulator, capturePhone }) => {
 
   await sendVersionNotice(simulator, PROTOCOL_VERSION + 1);
   await capturePhone('watch-link-update-phone');
+});
+
+test('watch link on a reinstalled phone', async ({ simulator, capturePhone }) => {
+  const storage = { 'watch:snapshot': JSON.stringify(storedData.watch.storage.snapshot) };
+  await simulator.openApps({ mode: 'none', storage, route: '/watch-link' });
+  await capturePhone('watch-link-needs-hub');
 });

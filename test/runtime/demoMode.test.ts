@@ -44,7 +44,7 @@ describe('an action on the watch', () => {
     expect((await apps.performAction()).result).toBe('demo');
   });
 
-  it('does not reach the real hub when the phone has left demo mode unnoticed', async () => {
+  it('does not reach the real hub when the phone has left demo mode without a sync', async () => {
     apps.setDeliveryDelays('snapshot', []);
     apps.phone.runtime.leaveDemoMode();
 

@@ -119,13 +119,21 @@ describe.each([
   ],
   ['throws', (app: LinkedRuntimes['phone' | 'watch']) => (app.faults.isKeystoreFailing = true)],
 ])('a keystore that %s', (_fault, breakKeystore) => {
-  it('makes the phone ask for the token and keep the home', async () => {
+  it('makes the phone ask for the token', async () => {
     breakKeystore(apps.phone);
 
     apps.phone.restart();
     await apps.settleMessages();
 
     expect(getHub().needsToken).toBe(true);
+  });
+
+  it('does not affect the home on the phone', async () => {
+    breakKeystore(apps.phone);
+
+    apps.phone.restart();
+    await apps.settleMessages();
+
     expect(apps.getPhoneHome()).toEqual(HOME);
   });
 
@@ -145,4 +153,25 @@ describe.each([
 
     expect(apps.watch.runtime.routeStore.getState().route).toBe('direct');
   });
+});
+
+it('keeps the token of the watch when one keystore read fails', async () => {
+  const { secureStorage } = apps.watch.services;
+  apps.link.setPeerState('out_of_reach');
+  jest.spyOn(secureStorage, 'getSecret').mockRejectedValueOnce(new Error('simulated read failure'));
+
+  apps.watch.restart();
+  await apps.settleMessages();
+
+  expect(secureStorage.secrets.size).toBe(1);
+});
+
+it('ends the unreachable status of a failed check at the next reply from the hub', async () => {
+  apps.hub.setFault({ errorCode: 'unreachable' });
+  await getHub().checkHub();
+  apps.hub.setFault({});
+
+  await apps.phone.runtime.entityStore.getState().loadEntities();
+
+  expect(getHub().connection?.status).toBe('ok');
 });

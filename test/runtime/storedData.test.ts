@@ -74,7 +74,7 @@ describe.each(UNREADABLE_DOCUMENTS)('a %s home on the phone', (cause, text) => {
     expect(apps.getWatchSnapshot()?.home).toEqual(HOME);
   });
 
-  it('gives way to a new home once the user archives it', async () => {
+  it('is replaced by a home that is saved after the user archives it', async () => {
     getStorage().archiveUnreadableData();
 
     apps.renameRoom('Kitchen');

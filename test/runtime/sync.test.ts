@@ -208,12 +208,18 @@ describe('a launch', () => {
     expect(apps.listPayloads('snapshot')).toEqual([]);
   });
 
-  it('restores the home and the direct route of a reinstalled watch', async () => {
+  it('restores the home of a reinstalled watch', async () => {
+    apps.reinstallApp(apps.watch);
+    await apps.settleMessages();
+
+    expect(apps.getWatchSnapshot()?.home).toEqual(HOME);
+  });
+
+  it('restores the direct route of a reinstalled watch', async () => {
     apps.reinstallApp(apps.watch);
     apps.watch.runtime.setActive(true);
     await apps.settleMessages();
 
-    expect(apps.getWatchSnapshot()?.home).toEqual(HOME);
     expect(apps.watch.runtime.routeStore.getState().route).toBe('direct');
   });
 

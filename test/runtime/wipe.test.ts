@@ -72,6 +72,15 @@ describe.each([
     await apps.settleMessages();
 
     expect(countSecrets()).toBe(0);
+  });
+
+  it('reports no pending wipe after the next contact', async () => {
+    apps.link.setPeerState('out_of_reach');
+    await runWipe();
+
+    apps.link.setPeerState('reachable');
+    await apps.settleMessages();
+
     expect(hasPendingWipe()).toBe(false);
   });
 

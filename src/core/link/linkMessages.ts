@@ -4,6 +4,7 @@ import { actionCommandSchema } from '../actions/actionCommand';
 import { actionLogEntrySchema } from '../model/actionLog';
 import { actionOutcomeSchema } from '../model/actionOutcome';
 import { entityIdSchema, idSchema } from '../model/fields';
+import { homeSchema } from '../model/home';
 import { MAX_LOG_ENTRY_COUNT } from '../model/limits';
 import { captureMessageSchemas } from './captureMessages';
 import { snapshotVersionSchema, versionedSnapshotSchema } from './snapshot';
@@ -45,7 +46,11 @@ const routeExecutionSchema = z.object({
 export type RouteExecution = z.infer<typeof routeExecutionSchema>;
 
 const phoneMessageSchemas = [
-  versionedSnapshotSchema.extend({ type: z.literal('snapshot') }),
+  versionedSnapshotSchema.extend({
+    type: z.literal('snapshot'),
+    /** False while snapshot.home is the empty default, as after a reinstallation. */
+    isHomeSaved: z.boolean(),
+  }),
   hubTokenSchema.extend({ type: z.literal('hub_token') }),
   z.object({ type: z.literal('demo_entities'), entities: z.array(demoEntitySchema) }),
   z.object({ type: z.literal('clock_reply'), requestId: idSchema, phoneTimeMs: z.number() }),
@@ -62,6 +67,11 @@ const phoneMessageSchemas = [
 const watchMessageSchemas = [
   watchStateSchema.extend({ type: z.literal('sync_request') }),
   watchStateSchema.extend({ type: z.literal('sync_ack') }),
+  watchStateSchema.extend({
+    type: z.literal('home_recovery'),
+    home: homeSchema,
+    resetId: idSchema.nullable(),
+  }),
   z.object({ type: z.literal('clock_request'), requestId: idSchema }),
   z.object({
     type: z.literal('relay_request'),

@@ -27,6 +27,14 @@ const snapshotSchema = z.object({
 
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
+/** Returns whether the watch's data predates the phone's last "Delete all data". */
+export function hasUnappliedReset(
+  phoneResetId: string | null,
+  watchResetId: string | null,
+): boolean {
+  return phoneResetId !== null && phoneResetId !== watchResetId;
+}
+
 /** revision orders snapshots; checksum tells whether two devices hold the same content. */
 export const snapshotVersionSchema = z.object({
   revision: z.int().nonnegative(),

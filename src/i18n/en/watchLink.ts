@@ -25,6 +25,11 @@ export const watchLink = {
       label: 'Update Tino on the watch',
       message: 'Your watch has an older version of Tino. They can’t sync until both match.',
     },
+    needs_hub: {
+      label: 'Connect your hub to sync',
+      message:
+        'Tino got your rooms and training back from the watch. Changes reach it again once your hub is connected.',
+    },
     never_synced: {
       label: 'Never synced',
       message: 'Open Tino on the watch once, and it will pick up your rooms.',

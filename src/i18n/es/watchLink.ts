@@ -30,6 +30,11 @@ export const watchLink: typeof english = {
       message:
         'Tu reloj tiene una versión anterior de Tino. No se sincronizarán hasta que coincidan.',
     },
+    needs_hub: {
+      label: 'Conecta tu hub para sincronizar',
+      message:
+        'Tino recuperó del reloj tus habitaciones y tu entrenamiento. Los cambios volverán a llegarle cuando conectes tu hub.',
+    },
     never_synced: {
       label: 'Aún sin sincronizar',
       message: 'Abre Tino en el reloj una vez y recibirá tus habitaciones.',

@@ -10,8 +10,8 @@ import { deleteAllData } from './deleteAllData';
 import { enterDemoMode, leaveDemoMode } from './demoMode';
 import { createEntityStore, type EntityState } from './entityStore';
 import { startLogReceiver } from './logReceiver';
+import { createRelayDeduplicator } from './relayDeduplicator';
 import { startRelayHandler } from './relayHandler';
-import { createRelayLedger } from './relayLedger';
 import type { SaveResult } from './saveResult';
 import { createStorageStore, type StorageState } from './storageStore';
 import { createSyncRecordStore } from './syncRecord';
@@ -36,7 +36,7 @@ export function createPhoneRuntime(services: PhoneServices): PhoneRuntime {
   const documents = createDocumentStorage(services.storage);
   const stores = createDataStores(documents, services);
   const syncRecordStore = createSyncRecordStore(documents);
-  const relayLedger = createRelayLedger(documents);
+  const relayDeduplicator = createRelayDeduplicator(documents);
   const storageStore = createStorageStore(documents);
   const entityStore = createEntityStore(stores);
   const runCommand = createCommandRunner(stores, entityStore, services.clock);
@@ -44,7 +44,7 @@ export function createPhoneRuntime(services: PhoneServices): PhoneRuntime {
   const messenger = createMessenger('phone', services.watchLink, services.createId);
   const context = { ...stores, services, messenger, storageStore, syncRecordStore };
   const { syncStore, stopSync } = startSyncStore(context);
-  startRelayHandler(context, relayLedger, runCommand);
+  startRelayHandler(context, relayDeduplicator, runCommand);
   startLogReceiver(context);
   if (syncRecordStore.getState().isResetRunning) void deleteAllData(context, documents);
   const stopLanguageRefresh = services.lifecycle.onForegroundChange(() =>

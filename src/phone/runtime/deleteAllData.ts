@@ -15,6 +15,7 @@ async function resetStores(context: LinkContext, documents: DocumentStorage): Pr
   context.syncRecordStore.setState(({ isResetPending, watchReport }) => ({
     resetId: context.services.createId(),
     isResetPending: isResetPending || watchReport !== null,
+    isAwaitingHub: false,
     watchReport: null,
   }));
   context.settingsStore.setState({ settings: DEFAULT_SETTINGS });

@@ -1,4 +1,5 @@
 import { convertToPhoneClock } from '../../core/link/logEntries';
+import { hasUnappliedReset } from '../../core/link/snapshot';
 import type { LinkContext } from './linkContext';
 
 /** Merges the watch's log entries into the phone's, and acknowledges them once they are stored. */
@@ -6,9 +7,7 @@ export function startLogReceiver(context: LinkContext): void {
   const { messenger, services, activityStore, syncRecordStore } = context;
 
   messenger.onMessage('log_entries', async ({ entries, resetId, watchTimeMs }) => {
-    const currentResetId = syncRecordStore.getState().resetId;
-    const predatesReset = currentResetId !== null && resetId !== currentResetId;
-    if (predatesReset) return;
+    if (hasUnappliedReset(syncRecordStore.getState().resetId, resetId)) return;
 
     const phoneTimeMs = services.clock.getTimeMs();
     const phoneEntries = entries.map((entry) =>

@@ -1,16 +1,16 @@
 import { HUB_TIMEOUT_MS } from '../../core/hub/hubClient';
 import type { RunCommand } from './commandRunner';
 import type { LinkContext } from './linkContext';
-import type { RelayLedger } from './relayLedger';
+import type { RelayDeduplicator } from './relayDeduplicator';
 
 /** Executes the watch's relay requests, each at most once and only before its deadline. */
 export function startRelayHandler(
   { messenger, services: { clock } }: LinkContext,
-  ledger: RelayLedger,
+  deduplicator: RelayDeduplicator,
   runCommand: RunCommand,
 ): void {
   messenger.onMessage('relay_request', async ({ requestId, deadlineMs, baseUrl, command }) => {
-    if (!ledger.claimRequest(requestId)) return;
+    if (!deduplicator.claimRequest(requestId)) return;
 
     // A deadline beyond the timeout means that a clock was changed, so the request's age is unknown.
     const remainingMs = deadlineMs - clock.getTimeMs();

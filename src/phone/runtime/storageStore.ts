@@ -6,7 +6,7 @@ import type { SaveResult } from './saveResult';
 export interface StorageState {
   /** While there is a problem, its document refuses writes and nothing is synced. */
   problems: StorageProblem[];
-  /** Starts the unreadable documents afresh, and keeps their content under archive keys. */
+  /** Moves the unreadable documents to archive keys, which resets them to their defaults. */
   archiveUnreadableData(): SaveResult;
 }
 

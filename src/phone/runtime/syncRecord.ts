@@ -7,7 +7,7 @@ import { idSchema } from '../../core/model/fields';
 import { createPersistedStore } from '../../services/storage/createPersistedStore';
 import type { DocumentStorage } from '../../services/storage/documentStorage';
 
-/** This document outlives "Delete all data", because it carries the deletion to the watch. */
+/** "Delete all data" retains this document, because it carries the deletion to the watch. */
 export const SYNC_DOCUMENT_KEY = 'sync';
 
 const syncRecordSchema = z.object({
@@ -18,6 +18,11 @@ const syncRecordSchema = z.object({
   isResetRunning: z.boolean(),
   /** A watch that holds data has not acknowledged resetId. */
   isResetPending: z.boolean(),
+  /**
+   * A reinstalled phone has recovered the home and has no hub yet. Sync is paused, because a
+   * snapshot without a hub would delete the token that the watch still uses.
+   */
+  isAwaitingHub: z.boolean(),
   isTokenOnWatch: z.boolean(),
   watchReport: watchReportSchema.nullable(),
 });
@@ -30,6 +35,7 @@ const INITIAL_SYNC_RECORD: SyncRecord = {
   resetId: null,
   isResetRunning: false,
   isResetPending: false,
+  isAwaitingHub: false,
   isTokenOnWatch: false,
   watchReport: null,
 };

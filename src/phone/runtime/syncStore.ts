@@ -8,7 +8,7 @@ import { startPhoneSync } from './phoneSync';
 
 interface SyncProgress {
   /** `pending` means that the watch lacks the current revision and no transfer is running. */
-  syncState: 'pending' | 'syncing' | 'synced' | 'failed';
+  syncState: 'pending' | 'syncing' | 'synced' | 'failed' | 'needs_hub';
   /** The watch's last report; null until a watch has answered. */
   watchReport: WatchReport | null;
   /** "Disconnect hub" or "Delete all data" is waiting for the next contact with the watch. */
@@ -32,7 +32,8 @@ export function startSyncStore(context: LinkContext): {
 
   function getSyncState(): SyncProgress['syncState'] {
     const { status } = sync.transferStore.getState();
-    const { version, acknowledgedRevision } = syncRecordStore.getState();
+    const { version, acknowledgedRevision, isAwaitingHub } = syncRecordStore.getState();
+    if (isAwaitingHub) return 'needs_hub';
     if (status === 'running') return 'syncing';
     if (status === 'failed') return 'failed';
     return acknowledgedRevision === version.revision ? 'synced' : 'pending';
@@ -41,7 +42,8 @@ export function startSyncStore(context: LinkContext): {
   function getProgress(): SyncProgress {
     const { watchReport, isResetPending, isTokenOnWatch } = syncRecordStore.getState();
     const syncState = getSyncState();
-    const needsWipe = isResetPending || (isTokenOnWatch && !hubStore.getState().connection);
+    const isDisconnected = !hubStore.getState().connection && syncState !== 'needs_hub';
+    const needsWipe = isResetPending || (isTokenOnWatch && isDisconnected);
     return { syncState, watchReport, hasPendingWipe: needsWipe && syncState !== 'syncing' };
   }
 

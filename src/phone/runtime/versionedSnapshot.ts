@@ -1,9 +1,7 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { Snapshot, VersionedSnapshot } from '../../core/link/snapshot';
 import { getSnapshotChecksum } from '../../core/link/snapshotChecksum';
 import type { DataStores } from './dataStores';
-import type { SyncRecord } from './syncRecord';
+import type { LinkContext } from './linkContext';
 
 function createSnapshot(stores: DataStores, resetId: string | null): Snapshot {
   const { settings, language } = stores.settingsStore.getState();
@@ -28,15 +26,13 @@ function createSnapshot(stores: DataStores, resetId: string | null): Snapshot {
  * Returns the current snapshot, and increments the revision when its content has changed. The
  * revision follows the content, so a process killed right after a save still syncs that save.
  */
-export function refreshSnapshot(
-  stores: DataStores,
-  recordStore: StoreApi<SyncRecord>,
-): VersionedSnapshot {
-  const { version, resetId } = recordStore.getState();
-  const snapshot = createSnapshot(stores, resetId);
-  const checksum = getSnapshotChecksum(snapshot, stores.homeStore.getState().saveId);
+export function refreshSnapshot(context: LinkContext): VersionedSnapshot {
+  const { homeStore, syncRecordStore } = context;
+  const { version, resetId } = syncRecordStore.getState();
+  const snapshot = createSnapshot(context, resetId);
+  const checksum = getSnapshotChecksum(snapshot, homeStore.getState().saveId);
   if (checksum !== version.checksum) {
-    recordStore.setState({ version: { revision: version.revision + 1, checksum } });
+    syncRecordStore.setState({ version: { revision: version.revision + 1, checksum } });
   }
-  return { snapshot, version: recordStore.getState().version };
+  return { snapshot, version: syncRecordStore.getState().version };
 }

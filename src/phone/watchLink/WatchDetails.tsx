@@ -30,7 +30,7 @@ function DetailRow({ label, value, font = 'medium' }: DetailRowProps): ReactElem
 interface WatchDetailsProps {
   report: WatchReport;
   lastSyncAt: string | null;
-  /** False while the watch is out of reach, because losing the phone changes its route. */
+  /** False while report.route is stale: the watch is out of reach, or the sync is paused. */
   isRouteKnown: boolean;
 }
 

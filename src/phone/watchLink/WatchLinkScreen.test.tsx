@@ -106,6 +106,14 @@ describe('Watch Link', () => {
     expect(phone.getByText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it('offers Connect hub in place of Sync now while the sync needs a hub', async () => {
+    const { phone, phoneRuntime } = await renderWatchLink();
+
+    act(() => phoneRuntime.syncStore.setState({ syncState: 'needs_hub' }));
+
+    expect(phone.getByRole('button', { name: 'Connect hub' })).toBeOnTheScreen();
+  });
+
   it('is translated to Spanish', async () => {
     const { phone } = await renderWatchLink({ settings: { language: 'es' } });
 

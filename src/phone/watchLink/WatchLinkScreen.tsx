@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,19 +25,27 @@ export function WatchLinkScreen(): ReactElement {
   const needsInstall = status === 'no_watch' || status === 'app_missing';
   const report = useSyncStore((state) => (needsInstall ? null : state.watchReport));
 
-  const syncButton = (
-    <Button
-      label={t('watchLink.syncNow')}
-      icon="sync"
-      size="large"
-      isLoading={status === 'syncing'}
-      isDisabled={status === 'out_of_reach'}
-      onPress={() => void syncNow()}
-    />
-  );
+  function renderFooter(): ReactElement | undefined {
+    if (needsInstall) return undefined;
+    if (status === 'needs_hub') {
+      return (
+        <Button label={t('hub.noHub.action')} size="large" onPress={() => router.push('/hub')} />
+      );
+    }
+    return (
+      <Button
+        label={t('watchLink.syncNow')}
+        icon="sync"
+        size="large"
+        isLoading={status === 'syncing'}
+        isDisabled={status === 'out_of_reach'}
+        onPress={() => void syncNow()}
+      />
+    );
+  }
 
   return (
-    <EditorScreen title={t('watchLink.title')} footer={needsInstall ? undefined : syncButton}>
+    <EditorScreen title={t('watchLink.title')} footer={renderFooter()}>
       <Card className="items-center gap-3">
         <LinkIllustration status={status} hasWatchData={report !== null} />
         <View role="status" aria-live="polite" className="items-center gap-2 self-stretch">
@@ -60,7 +69,7 @@ export function WatchLinkScreen(): ReactElement {
           <WatchDetails
             report={report}
             lastSyncAt={lastSyncAt}
-            isRouteKnown={status !== 'out_of_reach'}
+            isRouteKnown={status !== 'out_of_reach' && status !== 'needs_hub'}
           />
           <WatchContents report={report} />
         </>

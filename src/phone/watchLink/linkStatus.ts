@@ -6,6 +6,7 @@ export const LINK_STATUS_STYLES = {
   out_of_reach: { tone: 'warning', icon: 'unlink-outline' },
   update_phone: { tone: 'warning', icon: 'arrow-up' },
   update_watch: { tone: 'warning', icon: 'arrow-up' },
+  needs_hub: { tone: 'warning', icon: 'server-outline' },
   never_synced: { tone: 'warning', icon: 'time-outline' },
   syncing: { tone: 'primary', icon: 'sync' },
   synced: { tone: 'success', icon: 'checkmark' },
@@ -26,6 +27,6 @@ export function getLinkStatus(
   if (peerStatus.state === 'none') return 'no_watch';
   if (peerStatus.state !== 'reachable') return peerStatus.state;
   if (appToUpdate) return `update_${appToUpdate}`;
-  if (syncState === 'syncing' || syncState === 'synced') return syncState;
+  if (syncState !== 'pending' && syncState !== 'failed') return syncState;
   return lastSyncAt === null ? 'never_synced' : 'failed';
 }

@@ -1,5 +1,6 @@
+import type { LinkMessageOf, WatchState } from '../../core/link/linkMessages';
 import { createTaskQueue } from '../../core/taskQueue';
-import { applySnapshot, deleteObsoleteToken } from './applySnapshot';
+import { applySnapshot, deleteObsoleteToken, needsHomeRecovery } from './applySnapshot';
 import type { LogSender } from './logSender';
 import type { RouteMonitor } from './routeStore';
 import { isTokenFor } from './tokenStore';
@@ -21,10 +22,11 @@ export function startWatchSync(
   const { services, messenger, snapshotStore, tokenStore } = context;
   // Keystore calls are asynchronous; the queue keeps a token from being saved after its wipe.
   const enqueueTask = createTaskQueue();
+  const getCurrentState = (): WatchState => getWatchState(context, routeStore.getState().route);
   let lastSentStateJson = '';
 
   async function sendState(type: 'sync_request' | 'sync_ack'): Promise<void> {
-    const state = getWatchState(context, routeStore.getState().route);
+    const state = getCurrentState();
     lastSentStateJson = JSON.stringify(state);
     if (services.watchLink.isReachable()) await messenger.sendMessage({ type, ...state });
   }
@@ -33,8 +35,7 @@ export function startWatchSync(
 
   async function sendStateIfChanged(): Promise<void> {
     await waitForQueue();
-    const state = getWatchState(context, routeStore.getState().route);
-    if (JSON.stringify(state) !== lastSentStateJson) await sendState('sync_ack');
+    if (JSON.stringify(getCurrentState()) !== lastSentStateJson) await sendState('sync_ack');
   }
 
   async function requestSync(): Promise<void> {
@@ -43,18 +44,28 @@ export function startWatchSync(
     await logSender.sendEntries();
   }
 
+  async function handleSnapshot(message: LinkMessageOf<'snapshot'>): Promise<void> {
+    const { snapshot } = snapshotStore.getState();
+    if (snapshot && needsHomeRecovery(snapshot, message)) {
+      const { home, resetId } = snapshot;
+      await messenger.sendMessage({ type: 'home_recovery', ...getCurrentState(), home, resetId });
+      return;
+    }
+    await enqueueTask(() => applySnapshot(context, message));
+    await sendState('sync_ack');
+  }
+
+  async function handleToken(hubToken: LinkMessageOf<'hub_token'>): Promise<void> {
+    await enqueueTask(async () => {
+      const { snapshot } = snapshotStore.getState();
+      if (isTokenFor(hubToken, snapshot)) await tokenStore.getState().saveToken(hubToken);
+    });
+    await sendState('sync_ack');
+  }
+
   const subscriptions = [
-    messenger.onMessage('snapshot', async (message) => {
-      await enqueueTask(() => applySnapshot(context, message));
-      await sendState('sync_ack');
-    }),
-    messenger.onMessage('hub_token', async (hubToken) => {
-      await enqueueTask(async () => {
-        const { snapshot } = snapshotStore.getState();
-        if (isTokenFor(hubToken, snapshot)) await tokenStore.getState().saveToken(hubToken);
-      });
-      await sendState('sync_ack');
-    }),
+    messenger.onMessage('snapshot', handleSnapshot),
+    messenger.onMessage('hub_token', handleToken),
     routeStore.subscribe(sendStateIfChanged),
     context.preferencesStore.subscribe(sendStateIfChanged),
     context.observationStore.subscribe(sendStateIfChanged),

@@ -6,13 +6,13 @@ import type { DocumentStorage } from '../../services/storage/documentStorage';
 /** Far more than the requests of one deadline period, so an evicted ID has long expired. */
 const MAX_REQUEST_ID_COUNT = 100;
 
-/** The IDs of the latest relay requests. They are stored, so they outlive a killed process. */
-export interface RelayLedger {
+/** Persists the latest request IDs, so that a restarted process also detects a duplicate. */
+export interface RelayDeduplicator {
   /** Returns true when requestId is new and has been stored. Only then may it be answered. */
   claimRequest(requestId: string): boolean;
 }
 
-export function createRelayLedger(documents: DocumentStorage): RelayLedger {
+export function createRelayDeduplicator(documents: DocumentStorage): RelayDeduplicator {
   const document = documents.openDocument('relayRequestIds', z.array(idSchema), []);
   let requestIds = document.initialValue;
 
