@@ -187,6 +187,10 @@ describe('the watch project', () => {
     expect(readManifest('watch')).toContain(element);
   });
 
+  it('bundles the shared sources again for every release', () => {
+    expect(readAndroidFile('watch', 'app/build.gradle')).toContain('upToDateWhen { false }');
+  });
+
   it('requires API level 30', () => {
     expect(readAndroidFile('watch', 'gradle.properties')).toContain('android.minSdkVersion=30');
   });

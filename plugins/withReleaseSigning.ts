@@ -1,4 +1,6 @@
-import { withAppBuildGradle, type ConfigPlugin } from 'expo/config-plugins';
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+import { withGradleScript } from './withGradleScript';
 
 const RELEASE_SIGNING_GRADLE = `
 // Added by plugins/withReleaseSigning.ts. Without these properties, a release uses the debug key.
@@ -21,17 +23,9 @@ if (project.hasProperty('TINO_STORE_FILE')) {
 }
 `;
 
-export function addReleaseSigning(buildGradle: string): string {
-  if (buildGradle.includes(RELEASE_SIGNING_GRADLE)) return buildGradle;
-  return buildGradle + RELEASE_SIGNING_GRADLE;
-}
-
 /**
  * Signs release builds with the key in the user's Gradle properties. Both apps read the same
  * properties, because the Data Layer connects only apps with the same signature.
  */
 export const withReleaseSigning: ConfigPlugin = (config) =>
-  withAppBuildGradle(config, (modConfig) => {
-    modConfig.modResults.contents = addReleaseSigning(modConfig.modResults.contents);
-    return modConfig;
-  });
+  withGradleScript(config, RELEASE_SIGNING_GRADLE);

@@ -2,12 +2,12 @@
 import 'tsx/cjs';
 
 import { createAppConfig } from '../plugins/createAppConfig';
+import { withUncachedBundle } from '../plugins/withUncachedBundle';
 import { withWearOs } from '../plugins/withWearOs';
 
-export default withWearOs(
-  createAppConfig('watch', {
-    userInterfaceStyle: 'dark',
-    // API level 30 is Wear OS 3.
-    plugins: [['expo-build-properties', { android: { minSdkVersion: 30 } }]],
-  }),
-);
+const config = createAppConfig('watch', {
+  // API level 30 is Wear OS 3.
+  plugins: [['expo-build-properties', { android: { minSdkVersion: 30 } }]],
+});
+
+export default withUncachedBundle(withWearOs(config));
