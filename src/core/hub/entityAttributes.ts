@@ -19,7 +19,6 @@ export const ENTITY_FEATURES = {
   cover: { open: 1, close: 2, setPosition: 4, stop: 8, openTilt: 16, closeTilt: 32 },
   fan: { setSpeed: 1, turnOff: 16, turnOn: 32 },
   lock: { open: 1 },
-  alarm: { armHome: 1, armAway: 2, armNight: 4 },
 } as const;
 
 export function getNumberAttribute(entity: HubEntity, attributeName: string): number | null {

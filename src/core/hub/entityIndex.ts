@@ -39,9 +39,10 @@ export interface IndexedEntity {
 
 /** Returns entities sorted by name, with the text that each search would otherwise normalize. */
 export function createEntityIndex(entities: HubEntity[], areas: HubArea[]): IndexedEntity[] {
-  const areasByEntityId = new Map(
-    areas.flatMap((area) => area.entityIds.map((entityId) => [entityId, area] as const)),
-  );
+  const areasByEntityId = new Map<string, HubArea>();
+  for (const area of areas) {
+    for (const entityId of area.entityIds) areasByEntityId.set(entityId, area);
+  }
   const secondaryIds = new Set(areas.flatMap((area) => area.secondaryEntityIds ?? []));
 
   const index = entities.map((entity) => {

@@ -43,12 +43,17 @@ function getNameKey(entityDomain: string, name: string): string {
   return `${entityDomain} ${normalizeSearchText(truncateName(name))}`;
 }
 
-/** A key that several entities share maps to null. */
-function indexByUniqueName(entities: HubEntity[]): Map<string, HubEntity | null> {
+/** Indexes the entities that have one of nameKeys. A key that several share maps to null. */
+function indexByUniqueName(
+  entities: HubEntity[],
+  nameKeys: Set<string>,
+): Map<string, HubEntity | null> {
   const entitiesByName = new Map<string, HubEntity | null>();
   for (const entity of entities) {
     const nameKey = getNameKey(getEntityDomain(entity.entityId), entity.name);
-    entitiesByName.set(nameKey, entitiesByName.has(nameKey) ? null : entity);
+    if (nameKeys.has(nameKey)) {
+      entitiesByName.set(nameKey, entitiesByName.has(nameKey) ? null : entity);
+    }
   }
   return entitiesByName;
 }
@@ -68,21 +73,27 @@ export function findRequiredEntityDomain(home: Home, device: Device): string | n
  * device's last entity on a real hub, else the only unused entity with its name and domain.
  */
 export function listRelinkProposals(home: Home, entities: HubEntity[]): RelinkProposal[] {
-  const entitiesById = new Map<string | null, HubEntity>(
-    entities.map((entity) => [entity.entityId, entity]),
-  );
   const linkedIds = new Set(home.devices.map((device) => device.entityId));
+  const rememberedIds = new Set(home.devices.map((device) => device.lastHubEntityId));
+  const entitiesById = new Map<string | null, HubEntity>(
+    entities
+      .filter(({ entityId }) => linkedIds.has(entityId) || rememberedIds.has(entityId))
+      .map((entity) => [entity.entityId, entity]),
+  );
+  const unlinkedDevices = home.devices.filter((device) => !entitiesById.has(device.entityId));
+
+  const getDeviceNameKey = (device: Device): string =>
+    getNameKey(findRequiredEntityDomain(home, device) ?? '', device.name);
   const entitiesByName = indexByUniqueName(
-    entities.filter(({ entityId }) => !linkedIds.has(entityId)),
+    entities.filter(({ entityId }) => !linkedIds.has(entityId) && !rememberedIds.has(entityId)),
+    new Set(unlinkedDevices.map(getDeviceNameKey)),
   );
 
-  return home.devices
-    .filter((device) => !entitiesById.has(device.entityId))
-    .map((device) => {
-      const nameKey = getNameKey(findRequiredEntityDomain(home, device) ?? '', device.name);
-      const entity = entitiesById.get(device.lastHubEntityId) ?? entitiesByName.get(nameKey);
-      return { device, entity: entity ?? null };
-    });
+  return unlinkedDevices.map((device) => {
+    const entity =
+      entitiesById.get(device.lastHubEntityId) ?? entitiesByName.get(getDeviceNameKey(device));
+    return { device, entity: entity ?? null };
+  });
 }
 
 /** Links each device of proposals to its entity. Zones and mappings are kept. */

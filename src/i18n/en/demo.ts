@@ -3,7 +3,6 @@ export const demo = {
   subtitle: 'Simulated on this phone',
   add: 'Add demo device',
   addConfirm: 'Add',
-  loadSampleHome: 'Load a sample home',
   empty: {
     title: 'No demo devices yet',
     message: 'Make up a lamp, a television or a thermostat, and give it any name.',
@@ -22,10 +21,6 @@ export const demo = {
     scene: 'Scene',
     script: 'Script',
     button: 'Button',
-  },
-  nameErrors: {
-    name_empty: 'Enter a name.',
-    name_too_long: 'Use {{maxLength}} characters or fewer.',
   },
   deletion: {
     title: 'Delete {{name}}?',

@@ -12,7 +12,7 @@ export const hub = {
     label: 'Hub address',
     placeholder: '192.168.1.20:8123',
     hint: 'The address you open Home Assistant at.',
-    localNameHint: 'Some watches can’t find .local names. An IP address is more reliable.',
+    localNameHint: 'Some watches can’t find .local names. Prefer an IP.',
     errors: {
       empty: 'Enter your hub’s address.',
       invalid: 'That isn’t an address. Try one like 192.168.1.20:8123.',
@@ -26,6 +26,7 @@ export const hub = {
     savedPlaceholder: '••••••••••••••••',
     paste: 'Paste',
     hint: 'Kept encrypted on your phone and watch.',
+    replaceHint: 'The saved token no longer works. Enter a new one.',
     savedHint: 'Saved and encrypted. Enter another to replace it.',
     errors: {
       empty: 'Enter an access token.',
@@ -48,7 +49,7 @@ export const hub = {
     not_saved: 'Not saved',
   },
   advice: {
-    ok: 'Your hub answered and the connection is saved.',
+    ok: 'Your hub is connected and saved.',
     unauthorized: 'The hub refused this token. Create a new one and paste all of it.',
     forbidden: 'The hub has blocked this phone. Remove it from ip_bans.yaml and restart the hub.',
     unreachable: 'Check the address and port, and that your phone is on the hub’s network.',
@@ -93,19 +94,19 @@ export const hub = {
     hideSecondary: 'Hide read-only entities',
     empty: {
       title: 'Nothing to choose from',
-      message: 'Add devices in Home Assistant, then try again.',
+      message: 'Add devices in Home Assistant first.',
     },
     noMatch: { title: 'No match', message: 'Try another name, area or entity ID.' },
   },
   picker: {
     title: 'Choose an entity',
-    sameDomain: 'One of the same kind, so its actions keep working',
+    sameDomain: 'Of the same kind, to keep its actions',
   },
   relink: {
     title: 'Relink',
     pending_one: '{{count, number}} device isn’t linked',
     pending_other: '{{count, number}} devices aren’t linked',
-    explanation: 'Relinking keeps rooms, directions and actions as they are.',
+    explanation: 'Relinking keeps rooms, directions and actions.',
     matched: 'Matches',
     unmatched: 'No match found',
     chooseEntity: 'Choose an entity',

@@ -5,10 +5,9 @@ export const demo: typeof english = {
   subtitle: 'Simulados en este teléfono',
   add: 'Añadir dispositivo de demo',
   addConfirm: 'Añadir',
-  loadSampleHome: 'Cargar una casa de ejemplo',
   empty: {
     title: 'La demo aún no tiene dispositivos',
-    message: 'Invéntate una lámpara, un televisor o un termostato y ponle el nombre que quieras.',
+    message: 'Invéntate una lámpara, un televisor o un termostato y ponle nombre.',
   },
   kindLabel: 'Tipo',
   kinds: {
@@ -24,10 +23,6 @@ export const demo: typeof english = {
     scene: 'Escena',
     script: 'Script',
     button: 'Botón',
-  },
-  nameErrors: {
-    name_empty: 'Escribe un nombre.',
-    name_too_long: 'Usa {{maxLength}} caracteres como máximo.',
   },
   deletion: {
     title: '¿Eliminar {{name}}?',

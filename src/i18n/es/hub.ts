@@ -29,6 +29,7 @@ export const hub: typeof english = {
     savedPlaceholder: '••••••••••••••••',
     paste: 'Pegar',
     hint: 'Se guarda cifrado en tu teléfono y tu reloj.',
+    replaceHint: 'El token guardado ya no funciona. Escribe uno nuevo.',
     savedHint: 'Guardado y cifrado. Escribe otro para sustituirlo.',
     errors: {
       empty: 'Escribe un token de acceso.',
@@ -51,7 +52,7 @@ export const hub: typeof english = {
     not_saved: 'Sin guardar',
   },
   advice: {
-    ok: 'Tu hub ha respondido y la conexión está guardada.',
+    ok: 'Tu hub está conectado y guardado.',
     unauthorized: 'El hub ha rechazado este token. Crea otro y pégalo completo.',
     forbidden: 'El hub ha bloqueado este teléfono. Quítalo de ip_bans.yaml y reinicia el hub.',
     unreachable: 'Revisa la dirección y el puerto, y que el teléfono esté en la red del hub.',
@@ -103,7 +104,7 @@ export const hub: typeof english = {
   },
   picker: {
     title: 'Elige una entidad',
-    sameDomain: 'Del mismo tipo, para que sus acciones sigan funcionando',
+    sameDomain: 'Del mismo tipo: conserva sus acciones',
   },
   relink: {
     title: 'Volver a vincular',
@@ -120,7 +121,7 @@ export const hub: typeof english = {
     applied_other: '{{count, number}} dispositivos vinculados',
     complete: {
       title: 'Todo está vinculado',
-      message: 'Cada dispositivo tiene su entidad en el hub.',
+      message: 'Cada dispositivo tiene su entidad.',
     },
     deletion: {
       action: 'Eliminar los que no coinciden',

@@ -36,7 +36,9 @@ export function useDemoNameForm(
   function submitName(): void {
     const parsedName = parseName(value);
     if (!parsedName.ok) {
-      setErrorMessage(t(`demo.nameErrors.${parsedName.errorCode}`, { maxLength: MAX_NAME_LENGTH }));
+      setErrorMessage(
+        t(`rooms.nameErrors.${parsedName.errorCode}`, { maxLength: MAX_NAME_LENGTH }),
+      );
       return;
     }
     const result = saveName(parsedName.name);

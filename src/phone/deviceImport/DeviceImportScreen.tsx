@@ -58,7 +58,7 @@ export function DeviceImportScreen({ roomId, isSetupStep }: DeviceImportScreenPr
       isScrollable={false}
       actions={
         isDemo ? (
-          <Badge label={t('common.demo')} tone="primary" />
+          <Badge label={t('common.demo')} tone="primary" className="mr-1" />
         ) : (
           <IconButton icon="refresh" label={t('deviceImport.refresh')} onPress={reloadEntities} />
         )
@@ -75,7 +75,7 @@ export function DeviceImportScreen({ roomId, isSetupStep }: DeviceImportScreenPr
     >
       <EntityBrowser
         {...hubEntities}
-        backgroundClassName="bg-background"
+        backgroundToken="background"
         toolbar={
           <AreaChips
             groups={listAreaGroups(index, importedIds)}

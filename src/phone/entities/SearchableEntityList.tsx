@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import type { IndexedEntity } from '../../core/hub/entityIndex';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useTheme } from '../../theme/ThemeProvider';
 import { listEntityRows, type DomainHeader, type EntityListRow } from './entityRows';
 
 const SEARCH_DEBOUNCE_MS = 150;
@@ -21,17 +22,18 @@ export interface SearchableEntityListProps {
   /** Shown between the search field and the list while the query is empty. */
   toolbar?: ReactNode;
   /** The background behind the list, which the sticky headers repeat. */
-  backgroundClassName: 'bg-background' | 'bg-surface';
+  backgroundToken: 'background' | 'surfaceModal';
   renderEntity: (item: IndexedEntity) => ReactElement;
 }
 
 export function SearchableEntityList({
   index,
   toolbar,
-  backgroundClassName,
+  backgroundToken,
   renderEntity,
 }: SearchableEntityListProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const listRef = useRef<FlashListRef<EntityListRow>>(null);
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
@@ -79,7 +81,7 @@ export function SearchableEntityList({
             'entity' in item ? (
               renderEntity(item)
             ) : (
-              <View className={backgroundClassName}>
+              <View style={{ backgroundColor: colors[backgroundToken] }}>
                 <DomainHeaderRow {...item} />
               </View>
             )
@@ -87,6 +89,8 @@ export function SearchableEntityList({
           stickyHeaderIndices={headerIndices}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          // Lets a hardware keyboard scroll the list when every row is disabled.
+          tabIndex={0}
           ListFooterComponent={
             secondaryCount > 0 ? (
               <Button {...secondaryToggle} variant="text" className="m-2" />

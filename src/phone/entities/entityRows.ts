@@ -21,17 +21,21 @@ export function listEntityRows(
   query: string,
   includesSecondary: boolean,
 ): EntityRows {
-  const matches = searchEntityIndex(index, query);
-  const primaryMatches = matches.filter(({ isSecondary }) => !isSecondary);
-  const visibleMatches = includesSecondary ? matches : primaryMatches;
+  const groups = new Map<DeviceDomain, IndexedEntity[]>(
+    DEVICE_DOMAINS.map((domain) => [domain, []]),
+  );
+  let secondaryCount = 0;
+  for (const match of searchEntityIndex(index, query)) {
+    if (match.isSecondary) secondaryCount += 1;
+    if (includesSecondary || !match.isSecondary) groups.get(match.deviceDomain)?.push(match);
+  }
 
   let rows: EntityListRow[] = [];
   const headerIndices: number[] = [];
-  for (const deviceDomain of DEVICE_DOMAINS) {
-    const group = visibleMatches.filter((match) => match.deviceDomain === deviceDomain);
+  for (const [deviceDomain, group] of groups) {
     if (group.length === 0) continue;
     headerIndices.push(rows.length);
-    rows = rows.concat({ deviceDomain, entityCount: group.length }, group);
+    rows = rows.concat([{ deviceDomain, entityCount: group.length }], group);
   }
-  return { rows, headerIndices, secondaryCount: matches.length - primaryMatches.length };
+  return { rows, headerIndices, secondaryCount };
 }

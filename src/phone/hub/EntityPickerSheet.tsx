@@ -61,7 +61,7 @@ function EntityPicker({
     <EntityBrowser
       {...hubEntities}
       index={hubEntities.index.filter(({ entity }) => isSelectable(entity))}
-      backgroundClassName="bg-surface"
+      backgroundToken="surfaceModal"
       onDemoEntityAdded={selectEntity}
       onNavigate={onClose}
       renderEntity={({ entity, area }) => (

@@ -4,6 +4,7 @@ import { View, type TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
+import { useHubStore } from '../runtime/PhoneRuntimeContext';
 import { hasMdnsHostname } from './hubAdvice';
 import type { HubForm } from './useHubForm';
 
@@ -11,6 +12,8 @@ export function HubFields({ form }: { form: HubForm }): ReactElement {
   const { t } = useTranslation();
   const tokenInputRef = useRef<TextInput>(null);
   const { baseUrl, addressErrorCode, tokenErrorCode, canUseSavedToken } = form;
+  const needsToken = useHubStore((state) => state.needsToken);
+  const savedTokenHint = t(needsToken ? 'hub.token.replaceHint' : 'hub.token.savedHint');
   const isTesting = form.testState.status === 'testing';
   const isMdnsAddress = baseUrl !== null && hasMdnsHostname(baseUrl);
   const sharedProps = {
@@ -41,7 +44,7 @@ export function HubFields({ form }: { form: HubForm }): ReactElement {
         ref={tokenInputRef}
         label={t('hub.token.label')}
         placeholder={t(canUseSavedToken ? 'hub.token.savedPlaceholder' : 'hub.token.placeholder')}
-        hint={t(canUseSavedToken && !form.tokenText ? 'hub.token.savedHint' : 'hub.token.hint')}
+        hint={canUseSavedToken && !form.tokenText ? savedTokenHint : t('hub.token.hint')}
         errorMessage={tokenErrorCode && t(`hub.token.errors.${tokenErrorCode}`)}
         secureTextEntry
         enterKeyHint="go"

@@ -60,7 +60,7 @@ export function useHubForm(): HubForm {
   }
 
   async function pasteToken(): Promise<void> {
-    const clipboardText = await services.readClipboard().catch(() => '');
+    const clipboardText = await services.readClipboard();
     if (clipboardText.trim() === '') setTokenErrorCode('clipboard_empty');
     else changeToken(clipboardText);
   }

@@ -20,6 +20,9 @@ const SERVICES_BY_NAME = new Map(
   }),
 );
 
+/** These three services forward to the service of the same name in the entity's domain. */
+const FORWARDING_PREFIX_PATTERN = /^homeassistant\.(?=(?:turn_on|turn_off|toggle)$)/;
+
 /**
  * Returns Home Assistant's reply to call; entity is undefined when the hub lacks call.entityId.
  * A call on a missing, unavailable or unchanged entity succeeds with no changed entities.
@@ -30,8 +33,7 @@ export function simulateServiceCall(
   timestamp: string,
 ): HubResult<{ changedEntities: HubEntity[] }> {
   const domainPrefix = `${getEntityDomain(call.entityId)}.`;
-  // A `homeassistant.*` service forwards to the service of the same name in the entity's domain.
-  const serviceName = call.service.replace(/^homeassistant\./, () => domainPrefix);
+  const serviceName = call.service.replace(FORWARDING_PREFIX_PATTERN, () => domainPrefix);
   const applyService = SERVICES_BY_NAME.get(serviceName);
   if (!applyService || !entityIdSchema.safeParse(call.entityId).success) {
     return { ok: false, errorCode: 'bad_request' };
