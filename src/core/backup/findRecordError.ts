@@ -3,8 +3,7 @@ import { getDeviceDomain } from '../model/device';
 import type { Home } from '../model/home';
 import { MAX_POSITIONS_PER_ROOM } from '../model/limits';
 
-export type RecordErrorCause =
-  'invalid_value' | 'duplicate' | 'missing_reference' | 'too_many_positions';
+type RecordErrorCause = 'invalid_value' | 'duplicate' | 'missing_reference' | 'too_many_positions';
 
 export interface RecordError {
   cause: RecordErrorCause;

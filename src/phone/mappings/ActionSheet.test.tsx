@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ACTION_MAPPING_ROUTE, createMappedHome } from '../../../test/actionMappingHome';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
@@ -6,6 +6,12 @@ import type { ActionMapping } from '../../core/model/actionMapping';
 
 function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Presses a button that saves the home, and waits for the sync that follows. */
+async function pressAndSync(name: string) {
+  pressButton(name);
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 function selectOption(name: string) {
@@ -79,7 +85,7 @@ describe('typed controls', () => {
 
     selectOption(actionName);
     typeSliderValue(label, text);
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(getHome().mappings[0]?.data).toEqual(expectedData);
   });
@@ -89,7 +95,7 @@ describe('typed controls', () => {
 
     selectOption('Set mode');
     selectOption('Cool');
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(getHome().mappings[0]?.data).toEqual({ hvac_mode: 'cool' });
   });
@@ -99,7 +105,7 @@ describe('typed controls', () => {
 
     selectOption('Set temperature range');
     typeSliderValue('Heat to', '26');
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(getHome().mappings[0]?.data).toEqual({ target_temp_low: 26, target_temp_high: 26 });
   });
@@ -108,7 +114,7 @@ describe('typed controls', () => {
     await renderSheet('media_player.television', [], { hub: { entities: [] } });
 
     selectOption('Switch source');
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(screen.getByText('Enter the name as Home Assistant shows it.')).toBeOnTheScreen();
   });
@@ -132,7 +138,7 @@ describe('a custom service', () => {
     const { getHome } = await renderSheet('light.floor_lamp');
 
     typeCustomService('Light. turn_on', '{“effect”: “rainbow”}');
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(getHome().mappings).toMatchObject([
       { service: 'light.turn_on', data: { effect: 'rainbow' } },
@@ -148,7 +154,7 @@ describe('a custom service', () => {
     const { getHome } = await renderSheet('light.floor_lamp');
 
     typeCustomService(serviceText, dataText);
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(getHome().mappings).toEqual([]);
@@ -158,7 +164,7 @@ describe('a custom service', () => {
     await renderSheet('light.floor_lamp');
 
     typeCustomService('light.turn_on', '{"effect": ');
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(screen.getByLabelText('Data (JSON)')).toHaveDisplayValue('{"effect": ');
   });
@@ -192,7 +198,7 @@ describe('the sheet', () => {
 
     pressButton(/Change/);
     selectOption('Turn off');
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(getHome().mappings).toMatchObject([{ trigger: 'snap', service: 'light.turn_off' }]);
   });
@@ -200,7 +206,7 @@ describe('the sheet', () => {
   it("removes the trigger's mapping", async () => {
     const { getHome } = await renderSheet('light.floor_lamp', [{ service: 'light.toggle' }]);
 
-    pressButton('Remove action');
+    await pressAndSync('Remove action');
 
     expect(getHome().mappings).toEqual([]);
   });
@@ -221,7 +227,7 @@ describe('the sheet', () => {
     });
 
     selectOption('Turn on');
-    pressButton('Save');
+    await pressAndSync('Save');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
