@@ -14,7 +14,7 @@ export function ActivityRow({ entry }: { entry: ActionLogEntry }): ReactElement 
   const { formatTime } = useFormatters();
   return (
     <View accessible className="flex-row items-center gap-3 border-b border-outline py-3">
-      <View role="img" aria-label={t(`common.triggers.${entry.trigger}`)}>
+      <View role="img" collapsable={false} aria-label={t(`common.triggers.${entry.trigger}`)}>
         <IconTile icon={<TriggerIcon trigger={entry.trigger} />} />
       </View>
       <View className="flex-1">

@@ -16,7 +16,12 @@ export function TestResult({ outcome, className }: TestResultProps): ReactElemen
   const { t } = useTranslation();
   const { code } = outcome.message;
   return (
-    <View role="status" aria-live="polite" className={`gap-0.5 px-3.5 py-2.5 ${className}`}>
+    <View
+      role="status"
+      aria-live="polite"
+      collapsable={false}
+      className={`gap-0.5 px-3.5 py-2.5 ${className}`}
+    >
       <OutcomeLine outcome={outcome} />
       {code !== 'state' && (
         <Text variant="caption" tone="muted">
