@@ -70,6 +70,8 @@ function getCurrentVariant(simulator: SimulatorDriver) {
 async function listSeriousViolations(simulator: SimulatorDriver, frameSelector: string) {
   const { violations } = await new AxeBuilder({ page: simulator.page })
     .include([frameSelector, 'body'])
+    // react-native-web removes the role of a modal that another modal covers.
+    .exclude([frameSelector, '[aria-modal]:not([role])'])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
