@@ -68,7 +68,7 @@ export const hub = {
   },
   checkToken: {
     title: 'Check token',
-    message: 'Your token no longer works, so gestures can’t reach the hub.',
+    message: 'Gestures can’t reach the hub. Use a valid token from a user who may control devices.',
     action: 'Update token',
   },
   noHub: {

@@ -72,7 +72,8 @@ export const hub: typeof english = {
   },
   checkToken: {
     title: 'Revisa el token',
-    message: 'Tu token ya no funciona, así que los gestos no llegan al hub.',
+    message:
+      'Los gestos no llegan al hub. Usa un token válido de un usuario que pueda controlar dispositivos.',
     action: 'Cambiar el token',
   },
   noHub: {

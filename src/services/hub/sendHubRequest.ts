@@ -54,6 +54,8 @@ async function fetchResponse(
       // On Android, modules/http-client disables redirects.
       maxRedirects: 0,
       proxy: false,
+      // React Native's default, true, loads the WebView cookie store, which Wear OS lacks.
+      withCredentials: false,
       validateStatus: null,
     });
   } catch {
