@@ -55,6 +55,8 @@ export function Button({
   const pressedClassName =
     variant === 'primary' ? 'active:opacity-pressed-primary' : 'active:opacity-pressed';
 
+  // Android reparents the children of a collapsable View whenever its opacity changes to or from 1,
+  // which throws during a screen transition.
   return (
     <Pressable
       role="button"
@@ -65,9 +67,11 @@ export function Button({
       className={`min-h-12 min-w-12 justify-center ${pressedClassName} ${className}`}
     >
       <View
+        collapsable={false}
         className={`justify-center rounded-button py-1.5 ${SIZE_CLASS_NAMES[size]} ${fillClassName} ${isDisabled ? 'opacity-disabled' : ''}`}
       >
         <View
+          collapsable={false}
           className={`flex-row items-center justify-center gap-2 ${isLoading ? 'opacity-0' : ''}`}
         >
           {icon && <Icon name={icon} size={18} tone={tone} />}

@@ -45,6 +45,7 @@ export function Checkbox({
       className={`min-h-12 min-w-12 flex-row items-center gap-3 active:opacity-pressed ${className}`}
     >
       <View
+        collapsable={false}
         className={`h-[22px] w-[22px] items-center justify-center rounded-sm border-[1.5px] ${boxClassName} ${isDisabled ? 'opacity-disabled' : ''}`}
       >
         {isChecked && (

@@ -33,6 +33,7 @@ export function IconButton({
       className="h-12 w-12 items-center justify-center active:opacity-pressed"
     >
       <View
+        collapsable={false}
         className={`h-10 w-10 items-center justify-center rounded-md ${borderClassName} ${isDisabled ? 'opacity-disabled' : ''}`}
       >
         <Icon name={icon} size={22} tone={tone} />

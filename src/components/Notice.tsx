@@ -36,6 +36,7 @@ export function Notice({
     <View
       role={tone === 'warning' || tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
+      collapsable={false}
       className="flex-row gap-3 rounded-lg border px-3.5 py-3"
       style={getTintStyle(scheme, tone)}
     >

@@ -38,7 +38,12 @@ export function RowContent({
           {titleBadge}
         </View>
         {caption ? (
-          <Text variant="caption" font={captionFont} tone={captionTone}>
+          <Text
+            variant="caption"
+            font={captionFont}
+            tone={captionTone}
+            numberOfLines={captionFont === 'mono' ? 1 : undefined}
+          >
             {caption}
           </Text>
         ) : null}

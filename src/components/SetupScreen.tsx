@@ -53,7 +53,7 @@ export function SetupScreen({
         </View>
       </View>
       <ScreenScrollView>
-        <View aria-live="polite" className="gap-2 py-3">
+        <View aria-live="polite" collapsable={false} className="gap-2 py-3">
           <Text variant="overline" font="mono" tone="primary">
             {`${t('common.stepProgress', { stepNumber, stepCount })} · ${stepLabel}`}
           </Text>

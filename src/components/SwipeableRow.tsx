@@ -87,7 +87,11 @@ export function SwipeableRow({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={rowStyle}>
           {/* Without pointer events, releasing the swipe cannot also press the card. */}
-          <View pointerEvents={isSwiping ? 'none' : 'auto'} className="rounded-lg bg-background">
+          <View
+            collapsable={false}
+            pointerEvents={isSwiping ? 'none' : 'auto'}
+            className="rounded-lg bg-background"
+          >
             {children}
           </View>
         </Animated.View>

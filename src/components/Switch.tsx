@@ -58,6 +58,7 @@ export function Switch({
     >
       {children}
       <View
+        collapsable={false}
         className={`w-11 items-start rounded-full p-[3px] ${isDisabled ? 'opacity-disabled' : ''}`}
         style={{ backgroundColor: isOn ? (color ?? colors.primary) : colors.outlineStrong }}
       >

@@ -1,9 +1,20 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
 import { useInputStyleProps } from './useInputStyleProps';
+
+/** Android opens no keyboard for a field that takes focus before its Modal window does. */
+const AUTO_FOCUS_DELAY_MS = 250;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   /** Shown in capitals above the field, and used as its accessible name. */
@@ -14,7 +25,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   font?: 'regular' | 'mono';
   /** A plain IconButton or a small text Button inside the field. */
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
 }
 
 export function TextField({
@@ -23,6 +34,8 @@ export function TextField({
   errorMessage,
   font = 'regular',
   trailing,
+  autoFocus = false,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
@@ -31,6 +44,15 @@ export function TextField({
   const styleProps = useInputStyleProps(font);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outlineStrong;
+  const inputRef = useRef<TextInput>(null);
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timerId = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [autoFocus]);
 
   return (
     <View className="gap-1.5 pb-1">
@@ -42,6 +64,7 @@ export function TextField({
         style={{ borderColor: errorMessage ? colors.error : validBorderColor }}
       >
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
@@ -59,14 +82,11 @@ export function TextField({
         />
         {trailing}
       </View>
-      <Text
-        aria-live="polite"
-        variant="caption"
-        tone={errorMessage ? 'error' : 'muted'}
-        className="min-h-4"
-      >
-        {errorMessage ?? hint}
-      </Text>
+      <View aria-live="polite" collapsable={false}>
+        <Text variant="caption" tone={errorMessage ? 'error' : 'muted'} className="min-h-4">
+          {errorMessage ?? hint}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -46,7 +46,7 @@ export const shell = {
       label: 'Continue without it',
       title: 'Continue without this data?',
       message:
-        'Tino keeps a copy of what it can’t read and starts that part afresh, on your watch too. Everything else stays as it is.',
+        'Tino keeps a copy of what it can’t read and starts that part afresh. If your watch has your rooms, Tino gets them back from it.',
     },
   },
   writeFailure: {

@@ -48,7 +48,7 @@ export const shell: typeof english = {
       label: 'Continuar sin ellos',
       title: '¿Continuar sin estos datos?',
       message:
-        'Tino guarda una copia de lo que no puede leer y empieza esa parte de cero, también en el reloj. Lo demás queda como está.',
+        'Tino guarda una copia de lo que no puede leer y empieza esa parte de cero. Si tu reloj tiene tus habitaciones, las recupera de él.',
     },
   },
   writeFailure: {
