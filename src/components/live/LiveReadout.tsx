@@ -30,7 +30,11 @@ export function LiveReadout({ size, scene, view }: LiveReadoutProps): ReactEleme
   const titleVariant = size >= MIN_LARGE_FACE_SIZE ? 'title' : 'heading';
 
   return (
-    <View aria-live="polite" className="absolute inset-x-[9%] top-[29%] items-center">
+    <View
+      aria-live="polite"
+      collapsable={false}
+      className="absolute inset-x-[9%] top-[29%] items-center"
+    >
       <View className="justify-center" style={{ height: size * 0.15 }}>
         {device ? (
           <DeviceIcon

@@ -36,7 +36,7 @@ export function CaptureStatus({ status, onRetry }: CaptureStatusProps): ReactEle
   const { t } = useTranslation();
   return (
     <Card className="gap-3">
-      <View aria-live="polite" className="min-h-16 flex-row items-center gap-3">
+      <View aria-live="polite" collapsable={false} className="min-h-16 flex-row items-center gap-3">
         <IconTile {...STATUS_ICONS[status]} />
         <View className="flex-1">
           <Text font="medium">{t(`capture.status.${status}.title`)}</Text>

@@ -38,28 +38,29 @@ export function WatchPrompt({
         className={`absolute inset-x-[12%] top-[9%] items-center justify-center ${action ? 'bottom-[27%]' : 'bottom-[14%]'}`}
       >
         {icon ? <Icon name={icon} size={34} tone={tone} /> : children}
-        <Text
-          role="heading"
-          aria-live="polite"
-          font="semibold"
-          numberOfLines={children ? 1 : 2}
-          maxFontSizeMultiplier={MAX_FACE_FONT_SCALE}
-          className="mt-1 self-stretch text-center"
-          style={{ lineHeight: 19 }}
-        >
-          {title}
-        </Text>
-        {hint ? (
+        <View aria-live="polite" collapsable={false} className="mt-1 gap-0.5 self-stretch">
           <Text
-            variant="caption"
-            tone="muted"
-            numberOfLines={2}
+            role="heading"
+            font="semibold"
+            numberOfLines={children ? 1 : 2}
             maxFontSizeMultiplier={MAX_FACE_FONT_SCALE}
-            className="mt-0.5 self-stretch text-center"
+            className="text-center"
+            style={{ lineHeight: 19 }}
           >
-            {hint}
+            {title}
           </Text>
-        ) : null}
+          {hint ? (
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FACE_FONT_SCALE}
+              className="text-center"
+            >
+              {hint}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {action ? <FaceButton {...action} /> : null}
     </View>
