@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getPoint, type Point } from '../src/phone/compass/compassGeometry';
-import { createHomeWithDevices } from '../test/createHomeWithDevices';
-import { ROOM_ID } from '../test/factories';
+import { createHomeWithDevices } from '../test/fixtures/createHomeWithDevices';
+import { ROOM_ID } from '../test/fixtures/factories';
 import type { SimulatorDriver } from './support/simulatorDriver';
 import { test } from './support/simulatorTest';
 

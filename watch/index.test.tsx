@@ -1,7 +1,7 @@
 import { registerMessageTask, watchLinkModule } from '../modules/watch-link';
 import { encodePayloads } from '../src/core/link/frames';
 import type { LinkMessage } from '../src/core/link/linkMessages';
-import { createHome } from '../test/factories';
+import { createHome } from '../test/fixtures/factories';
 
 jest.mock('expo-sensors', () => ({}));
 jest.mock('../src/watch/WatchApp', () => ({}));

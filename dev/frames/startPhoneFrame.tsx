@@ -5,7 +5,7 @@ import { version } from '../../package.json';
 import { PhoneApp } from '../../src/phone/PhoneApp';
 import { createPhoneRuntime } from '../../src/phone/runtime/createPhoneRuntime';
 import { resetToRooms } from '../../src/phone/shell/resetToRooms';
-import { createFakeLifecycle } from '../../test/fakeServices';
+import { createFakeLifecycle } from '../../test/fakes/fakeHardware';
 import { browserFileTransfer } from './browserFileTransfer';
 import { createBrowserServices } from './browserServices';
 import { emulatePhoneWindow } from './emulatePhoneWindow';

@@ -1,7 +1,7 @@
 import { systemClock } from '../../src/core/clock';
 import { importEntities } from '../../src/core/hub/importEntities';
 import { EMPTY_HOME, type Home } from '../../src/core/model/home';
-import { createId } from '../../test/factories';
+import { createId } from '../../test/fixtures/factories';
 import { FAKE_HUB_AREAS, FAKE_HUB_ENTITIES } from '../fakeHub/fakeHubHome';
 
 /** Each area of the fake hub has four devices. */

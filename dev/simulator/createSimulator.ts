@@ -4,8 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PhoneRuntime } from '../../src/phone/runtime/createPhoneRuntime';
 import type { WatchServices } from '../../src/services/serviceTypes';
 import type { WatchRuntime } from '../../src/watch/runtime/createWatchRuntime';
-import { createFakeLifecycle, createFakeNetwork, createFakeSensors } from '../../test/fakeServices';
-import { createFakeWatchLink, type FakeWatchLink } from '../../test/fakeWatchLink';
+import {
+  createFakeLifecycle,
+  createFakeNetwork,
+  createFakeSensors,
+} from '../../test/fakes/fakeHardware';
+import { createFakeWatchLink, type FakeWatchLink } from '../../test/fakes/fakeWatchLink';
 import { seedPhone, seedWatch, type AppSeed } from '../../test/harness/seedApps';
 import { createSyntheticArm, type SyntheticArm } from '../../test/synthetic/syntheticArm';
 import { FAKE_HUB_TOKEN } from '../fakeHub/fakeHubSettings';

@@ -1,6 +1,6 @@
 import type { ActionLogEntry } from '../../src/core/model/actionLog';
 import type { ActionMessage, EntitySummary } from '../../src/core/model/actionOutcome';
-import { createLogEntry } from '../../test/factories';
+import { createLogEntry } from '../../test/fixtures/factories';
 import { test } from './screenshotTest';
 
 const MINUTE_MS = 60_000;

@@ -1,6 +1,6 @@
 import { createConfiguredHome } from '../../dev/simulator/configuredHome';
 import { formatBackup } from '../../src/core/backup/backup';
-import { TIMESTAMP } from '../../test/factories';
+import { TIMESTAMP } from '../../test/fixtures/factories';
 import { createProfile } from '../../test/synthetic/syntheticTraining';
 import type { SimulatorDriver } from '../support/simulatorDriver';
 import { test } from './screenshotTest';

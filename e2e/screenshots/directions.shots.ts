@@ -1,4 +1,4 @@
-import { createRoom } from '../../test/factories';
+import { createRoom } from '../../test/fixtures/factories';
 import { clickButton, VARIED_HOME, pauseDuringMeasurement } from './roomFixtures';
 import { test } from './screenshotTest';
 

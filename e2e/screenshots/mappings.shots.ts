@@ -1,6 +1,9 @@
 import { FAKE_HUB_ENTITIES } from '../../dev/fakeHub/fakeHubHome';
 import { clearEntityLinks } from '../../src/core/hub/entityLinks';
-import { ACTION_MAPPING_ROUTE as route, createMappedHome } from '../../test/actionMappingHome';
+import {
+  ACTION_MAPPING_ROUTE as route,
+  createMappedHome,
+} from '../../test/fixtures/actionMappingHome';
 import { createProfile } from '../../test/synthetic/syntheticTraining';
 import { test } from './screenshotTest';
 

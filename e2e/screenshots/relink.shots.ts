@@ -1,4 +1,4 @@
-import { createDevice, createHome } from '../../test/factories';
+import { createDevice, createHome } from '../../test/fixtures/factories';
 import { test } from './screenshotTest';
 
 const home = createHome({

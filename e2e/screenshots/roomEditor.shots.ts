@@ -1,4 +1,4 @@
-import { ROOM_ID } from '../../test/factories';
+import { ROOM_ID } from '../../test/fixtures/factories';
 import { clickButton, VARIED_HOME, pauseDuringMeasurement } from './roomFixtures';
 import { test } from './screenshotTest';
 

@@ -1,6 +1,6 @@
 import { DEFAULT_ZONE } from '../../src/core/model/zone';
-import { createHomeWithDevices } from '../../test/createHomeWithDevices';
-import { createPosition, createRoom } from '../../test/factories';
+import { createHomeWithDevices } from '../../test/fixtures/createHomeWithDevices';
+import { createPosition, createRoom } from '../../test/fixtures/factories';
 import type { SimulatorDriver } from '../support/simulatorDriver';
 
 const OVERHEAD_ZONE = { isOverhead: true, pitchMinDeg: 55, pitchMaxDeg: 90 };

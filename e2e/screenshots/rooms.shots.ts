@@ -1,5 +1,5 @@
 import { clearEntityLinks } from '../../src/core/hub/entityLinks';
-import { createHomeWithDevices } from '../../test/createHomeWithDevices';
+import { createHomeWithDevices } from '../../test/fixtures/createHomeWithDevices';
 import { clickButton, VARIED_HOME } from './roomFixtures';
 import { test } from './screenshotTest';
 

@@ -1,4 +1,4 @@
-import { createHome, createRoom } from '../../test/factories';
+import { createHome, createRoom } from '../../test/fixtures/factories';
 import { test } from './screenshotTest';
 
 const home = createHome({ rooms: [createRoom()] });

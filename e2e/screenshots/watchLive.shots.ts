@@ -1,6 +1,11 @@
 import { createConfiguredHome } from '../../dev/simulator/configuredHome';
 import type { Home } from '../../src/core/model/home';
-import { createDevice, createMapping, createPosition, createRoom } from '../../test/factories';
+import {
+  createDevice,
+  createMapping,
+  createPosition,
+  createRoom,
+} from '../../test/fixtures/factories';
 import { createProfile } from '../../test/synthetic/syntheticTraining';
 import { test } from './screenshotTest';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { renderComponent } from '../../test/renderComponent';
+import { renderComponent } from '../../test/harness/renderComponent';
 import { Button } from './Button';
 import { Checkbox } from './Checkbox';
 import { SearchField } from './SearchField';

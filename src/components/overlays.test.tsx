@@ -2,7 +2,7 @@ import { act, fireEvent, renderHook, screen } from '@testing-library/react-nativ
 import { createContext } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 
-import { renderComponent } from '../../test/renderComponent';
+import { renderComponent } from '../../test/harness/renderComponent';
 import { ConfirmDialog } from './ConfirmDialog';
 import { OptionSheet } from './OptionSheet';
 import { Sheet } from './Sheet';

@@ -1,4 +1,4 @@
-import { createEntity } from '../../test/factories';
+import { createEntity } from '../../test/fixtures/factories';
 import { summarizeEntity } from '../core/actions/summarizeEntity';
 import { createActionText, type ActionText } from './createActionText';
 import { createFormatters } from './createFormatters';

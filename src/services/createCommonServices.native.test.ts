@@ -1,4 +1,4 @@
-import { createFakeWatchLink } from '../../test/fakeWatchLink';
+import { createFakeWatchLink } from '../../test/fakes/fakeWatchLink';
 import { createCommonServices } from './createCommonServices';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => '3b241101-e2bb-4255-8caf-4136c566a962' }));

@@ -1,6 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 
-import { createFakeWatchLink } from '../../test/fakeWatchLink';
+import { createFakeWatchLink } from '../../test/fakes/fakeWatchLink';
 import { createPhoneServices } from './createPhoneServices';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));

@@ -1,6 +1,6 @@
 import { Vibration } from 'react-native';
 
-import { createFakeWatchLink } from '../../test/fakeWatchLink';
+import { createFakeWatchLink } from '../../test/fakes/fakeWatchLink';
 import { createWatchServices } from './createWatchServices';
 
 jest.mock('expo-sensors', () => ({}));

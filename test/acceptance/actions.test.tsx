@@ -1,10 +1,14 @@
 import { fireEvent, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from '../editorInteractions';
-import { createHome, createMapping } from '../factories';
+import { createHome, createMapping } from '../fixtures/factories';
+import { LAMP } from '../fixtures/liveHome';
+import { pressButton } from '../harness/phoneInteractions';
 import { renderApps, type RenderedApps } from '../harness/renderApps';
-import { LAMP } from '../liveHome';
-import { DOUBLE_SNAP_GAPS_MS, recordDoubleSnaps, startRecording } from '../trainingInteractions';
+import {
+  DOUBLE_SNAP_GAPS_MS,
+  recordDoubleSnaps,
+  startRecording,
+} from '../harness/trainingInteractions';
 
 const home = createHome({
   devices: [LAMP],

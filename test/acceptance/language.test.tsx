@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { en } from '../../src/i18n/en';
 import { es } from '../../src/i18n/es';
-import { createDevice, createHome, createRoom, ROOM_ID } from '../factories';
+import { createDevice, createHome, createRoom, ROOM_ID } from '../fixtures/factories';
 import { renderApps, type RenderedApps } from '../harness/renderApps';
 
 const lamp = createDevice({ id: 'lamp', name: 'Lámpara', entityId: 'light.floor_lamp' });

@@ -1,4 +1,4 @@
-import { createDevice, createHome } from '../factories';
+import { createDevice, createHome } from '../fixtures/factories';
 import { renderApps, type RenderedApps } from '../harness/renderApps';
 
 async function holdHeading({ arm, advanceTime }: RenderedApps, headingDeg: number) {

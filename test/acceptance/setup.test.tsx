@@ -1,10 +1,10 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { performDrag, pressButton } from '../editorInteractions';
-import { createHome, ROOM_ID } from '../factories';
+import { createHome, ROOM_ID } from '../fixtures/factories';
+import { LAMP, LIVE_HOME, TELEVISION } from '../fixtures/liveHome';
 import { TEST_HUB_CREDENTIALS } from '../harness/createTestHub';
+import { performDrag, pressButton } from '../harness/phoneInteractions';
 import { renderApps, type RenderedApps } from '../harness/renderApps';
-import { LAMP, LIVE_HOME, TELEVISION } from '../liveHome';
 
 let apps: RenderedApps;
 

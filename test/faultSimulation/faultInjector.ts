@@ -1,7 +1,7 @@
 import { HUB_TIMEOUT_MS } from '../../src/core/hub/hubClient';
+import { HUB_CREDENTIALS, type RequestFault } from '../fakes/simulatedHub';
 import { NO_PROCESS_FAULTS } from '../runtime/appProcess';
 import type { LinkedRuntimes } from '../runtime/linkedRuntimes';
-import { HUB_CREDENTIALS, type RequestFault } from '../runtime/simulatedHub';
 
 const HOUR_MS = 3_600_000;
 const LATE_DELAY_MS = 2 * HUB_TIMEOUT_MS;

@@ -2,7 +2,7 @@ import { systemClock } from '../../src/core/clock';
 import { createEntityIndex } from '../../src/core/hub/entityIndex';
 import { importEntities } from '../../src/core/hub/importEntities';
 import { EMPTY_HOME } from '../../src/core/model/home';
-import { createId } from '../factories';
+import { createId } from '../fixtures/factories';
 import { AREA_ENTITY_IDS, AREA_NAME, UNAVAILABLE_ENTITY_ID, type HubFixture } from './contractHub';
 
 export function describeClientContract(hub: HubFixture) {

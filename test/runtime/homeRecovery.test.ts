@@ -1,7 +1,7 @@
 import { EMPTY_HOME } from '../../src/core/model/home';
 import { ACK_TIMEOUT_MS } from '../../src/phone/runtime/syncTransfer';
+import { HUB_CREDENTIALS } from '../fakes/simulatedHub';
 import { createConfiguredRuntimes, HOME, type LinkedRuntimes } from './linkedRuntimes';
-import { HUB_CREDENTIALS } from './simulatedHub';
 
 let apps: LinkedRuntimes;
 

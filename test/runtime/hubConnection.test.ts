@@ -1,12 +1,12 @@
 import { createFailedOutcome } from '../../src/core/actions/failureOutcomes';
 import { STORAGE_FAILURE } from '../../src/services/storage/documentStorage';
+import { HUB_CREDENTIALS } from '../fakes/simulatedHub';
 import {
   createConfiguredRuntimes,
   createLinkedRuntimes,
   HOME,
   type LinkedRuntimes,
 } from './linkedRuntimes';
-import { HUB_CREDENTIALS } from './simulatedHub';
 
 const OTHER_CREDENTIALS = { baseUrl: 'https://other.example', token: 'other.secret.token' };
 

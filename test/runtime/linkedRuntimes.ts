@@ -4,12 +4,12 @@ import type { LinkMessageType } from '../../src/core/link/linkMessages';
 import { createPhoneRuntime } from '../../src/phone/runtime/createPhoneRuntime';
 import type { DispatchRequest } from '../../src/watch/runtime/actionRouter';
 import { createWatchRuntime } from '../../src/watch/runtime/createWatchRuntime';
-import { createDevice, createHome, createMapping, createRoom } from '../factories';
-import { createFakePhoneServices, createFakeWatchServices } from '../fakeServices';
-import { createFakeWatchLink } from '../fakeWatchLink';
-import { createManualClock } from '../manualClock';
+import { createFakePhoneServices, createFakeWatchServices } from '../fakes/fakeServices';
+import { createFakeWatchLink } from '../fakes/fakeWatchLink';
+import { createManualClock } from '../fakes/manualClock';
+import { createSimulatedHub, HUB_CREDENTIALS } from '../fakes/simulatedHub';
+import { createDevice, createHome, createMapping, createRoom } from '../fixtures/factories';
 import { createAppProcess } from './appProcess';
-import { createSimulatedHub, HUB_CREDENTIALS } from './simulatedHub';
 
 export const LAMP = createDevice({ id: 'lamp', entityId: 'light.floor_lamp' });
 const THERMOSTAT = createDevice({

@@ -1,6 +1,6 @@
 import { MAX_DEVICE_COUNT, MAX_ROOM_COUNT } from '../../src/core/model/limits';
 import { STORAGE_FAILURE } from '../../src/services/storage/documentStorage';
-import { createDevice, createId, createRoom } from '../factories';
+import { createDevice, createId, createRoom } from '../fixtures/factories';
 import { createConfiguredRuntimes, HOME, type LinkedRuntimes } from './linkedRuntimes';
 
 const UNREADABLE_DOCUMENTS = [

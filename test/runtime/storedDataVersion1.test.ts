@@ -1,4 +1,4 @@
-import { ROOM_ID } from '../factories';
+import { ROOM_ID } from '../fixtures/factories';
 import { createLinkedRuntimes, type LinkedRuntimes } from './linkedRuntimes';
 // What both apps of release 1.0.0 stored. When a test here fails, migrate the data; keep this file.
 import storedData from './storedDataVersion1.json';

@@ -1,7 +1,7 @@
 import { ACK_TIMEOUT_MS, MAX_SYNC_ATTEMPT_COUNT } from '../../src/phone/runtime/syncTransfer';
-import { createDevice } from '../factories';
+import { HUB_CREDENTIALS } from '../fakes/simulatedHub';
+import { createDevice } from '../fixtures/factories';
 import { createConfiguredRuntimes, HOME, type LinkedRuntimes } from './linkedRuntimes';
-import { HUB_CREDENTIALS } from './simulatedHub';
 
 const ALL_ATTEMPTS_MS = ACK_TIMEOUT_MS * MAX_SYNC_ATTEMPT_COUNT;
 const LARGE_HOME = {

@@ -1,7 +1,7 @@
 import { createFailedOutcome } from '../../src/core/actions/failureOutcomes';
 import { PROBE_INTERVAL_MS } from '../../src/watch/runtime/hubProbe';
+import { HUB_CREDENTIALS } from '../fakes/simulatedHub';
 import { createConfiguredRuntimes, type LinkedRuntimes } from './linkedRuntimes';
-import { HUB_CREDENTIALS } from './simulatedHub';
 
 let apps: LinkedRuntimes;
 

@@ -1,13 +1,13 @@
 import { EMPTY_HOME } from '../../src/core/model/home';
 import { STORAGE_FAILURE } from '../../src/services/storage/documentStorage';
 import { DEFAULT_PREFERENCES } from '../../src/watch/runtime/preferencesStore';
+import { HUB_CREDENTIALS } from '../fakes/simulatedHub';
 import {
   createConfiguredRuntimes,
   createLinkedRuntimes,
   HOME,
   type LinkedRuntimes,
 } from './linkedRuntimes';
-import { HUB_CREDENTIALS } from './simulatedHub';
 
 const USER_DATA_PATTERN = /Floor lamp|Living room|hub\.example/;
 

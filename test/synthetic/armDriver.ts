@@ -1,6 +1,6 @@
 import type { GestureKind } from '../../src/core/model/trigger';
 import type { SensorSink } from '../../src/core/sensors/samples';
-import type { ManualClock } from '../manualClock';
+import type { ManualClock } from '../fakes/manualClock';
 import type { GestureOptions } from './armMotions';
 import type { SyntheticArm } from './syntheticArm';
 

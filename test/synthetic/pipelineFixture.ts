@@ -10,7 +10,7 @@ import type {
 } from '../../src/core/gestures/pipelineTypes';
 import type { GestureKind } from '../../src/core/model/trigger';
 import type { Engagement } from '../../src/core/pointing/pointingTracker';
-import { createDevice } from '../factories';
+import { createDevice } from '../fixtures/factories';
 import type { GestureOptions } from './armMotions';
 import { createSyntheticArm, type SyntheticArmOptions } from './syntheticArm';
 

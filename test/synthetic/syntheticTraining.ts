@@ -8,7 +8,7 @@ import {
 } from '../../src/core/training/trainingPlan';
 import { createTrainingRecorder } from '../../src/core/training/trainingRecorder';
 import type { TrainingSample } from '../../src/core/training/trainingSample';
-import { TIMESTAMP } from '../factories';
+import { TIMESTAMP } from '../fixtures/factories';
 import type { GestureOptions } from './armMotions';
 import { createSyntheticArm, type SyntheticArmOptions } from './syntheticArm';
 

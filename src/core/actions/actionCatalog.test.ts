@@ -1,4 +1,4 @@
-import { createEntity } from '../../../test/factories';
+import { createEntity } from '../../../test/fixtures/factories';
 import { findCatalogAction, listCatalogActions, listDomainActions } from './actionCatalog';
 
 const POWER_IDS = ['toggle', 'turn_on', 'turn_off'];

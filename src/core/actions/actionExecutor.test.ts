@@ -1,5 +1,5 @@
-import { createExecutorFixture } from '../../../test/actionExecutorFixture';
-import { createEntity } from '../../../test/factories';
+import { createExecutorFixture } from '../../../test/fixtures/actionExecutorFixture';
+import { createEntity } from '../../../test/fixtures/factories';
 
 const lamp = createEntity({ state: 'off' });
 const toggle = { entityId: lamp.entityId, service: 'light.toggle', data: {} };

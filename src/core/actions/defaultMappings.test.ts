@@ -1,5 +1,5 @@
-import { createDevice, createEntity, createId } from '../../../test/factories';
-import { createManualClock } from '../../../test/manualClock';
+import { createManualClock } from '../../../test/fakes/manualClock';
+import { createDevice, createEntity, createId } from '../../../test/fixtures/factories';
 import { createDefaultMappings } from './defaultMappings';
 
 const context = { clock: createManualClock(), createId };

@@ -1,4 +1,4 @@
-import { createDevice, createEntity } from '../../../test/factories';
+import { createDevice, createEntity } from '../../../test/fixtures/factories';
 import { isHoldRequired, isHoldSuggested } from './holdPolicy';
 
 describe('isHoldRequired', () => {

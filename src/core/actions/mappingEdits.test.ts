@@ -1,5 +1,5 @@
-import { createHome, createId, createMapping } from '../../../test/factories';
-import { createManualClock } from '../../../test/manualClock';
+import { createManualClock } from '../../../test/fakes/manualClock';
+import { createHome, createId, createMapping } from '../../../test/fixtures/factories';
 import { deleteMapping, setMapping } from './mappingEdits';
 
 const context = { clock: createManualClock(), createId };

@@ -1,5 +1,5 @@
-import { createExecutorFixture } from '../../../test/actionExecutorFixture';
-import { createEntity } from '../../../test/factories';
+import { createExecutorFixture } from '../../../test/fixtures/actionExecutorFixture';
+import { createEntity } from '../../../test/fixtures/factories';
 import type { HubEntity } from '../hub/hubEntity';
 import { PENDING_TARGET_TIMEOUT_MS } from './pendingTargets';
 

@@ -7,7 +7,7 @@ import {
   createPosition,
   createRoom,
   TIMESTAMP,
-} from '../../../test/factories';
+} from '../../../test/fixtures/factories';
 import { createProfile } from '../../../test/synthetic/syntheticTraining';
 import { normalizeName, parseName } from '../home/names';
 import { homeSchema, type Home } from '../model/home';

@@ -1,4 +1,4 @@
-import { createDevice } from '../../../test/factories';
+import { createDevice } from '../../../test/fixtures/factories';
 import { createDemoEntity, createDemoEntityForDevice } from './demoEntities';
 
 describe('createDemoEntity', () => {

@@ -1,4 +1,4 @@
-import { createId } from '../../../test/factories';
+import { createId } from '../../../test/fixtures/factories';
 import { systemClock } from '../clock';
 import { EMPTY_HOME, homeSchema } from '../model/home';
 import { hasDirection } from '../model/zone';

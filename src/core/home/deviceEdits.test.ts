@@ -5,7 +5,7 @@ import {
   createPosition,
   createRoom,
   ROOM_ID,
-} from '../../../test/factories';
+} from '../../../test/fixtures/factories';
 import { ZONE_COLOR_COUNT } from '../model/device';
 import { DEFAULT_ZONE } from '../model/zone';
 import { addDevice, deleteDevice, moveDevice, renameDevice } from './deviceEdits';

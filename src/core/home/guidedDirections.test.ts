@@ -1,4 +1,4 @@
-import { createDevice, createHome, createRoom, ROOM_ID } from '../../../test/factories';
+import { createDevice, createHome, createRoom, ROOM_ID } from '../../../test/fixtures/factories';
 import { applyGuidedDirection, listGuidedDevices } from './guidedDirections';
 import { getReference, type Reference } from './positionEdits';
 

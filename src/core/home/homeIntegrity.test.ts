@@ -6,7 +6,7 @@ import {
   createMapping,
   createPosition,
   createRoom,
-} from '../../../test/factories';
+} from '../../../test/fixtures/factories';
 import { homeSchema, type Home } from '../model/home';
 import { applyGuidedDirection } from './guidedDirections';
 import { deleteDevice, moveDevice } from './deviceEdits';

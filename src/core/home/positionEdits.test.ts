@@ -1,4 +1,9 @@
-import { createDevice, createHome, createPosition, ROOM_ID } from '../../../test/factories';
+import {
+  createDevice,
+  createHome,
+  createPosition,
+  ROOM_ID,
+} from '../../../test/fixtures/factories';
 import { DEFAULT_ZONE } from '../model/zone';
 import { getReference, setReference, setReferenceHeading, setZone } from './positionEdits';
 

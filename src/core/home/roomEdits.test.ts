@@ -6,7 +6,7 @@ import {
   createPosition,
   createRoom,
   ROOM_ID,
-} from '../../../test/factories';
+} from '../../../test/fixtures/factories';
 import { systemClock } from '../clock';
 import { createEmptyRoom, deleteRoom } from './roomEdits';
 

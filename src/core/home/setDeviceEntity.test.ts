@@ -4,7 +4,7 @@ import {
   createHome,
   createId,
   createMapping,
-} from '../../../test/factories';
+} from '../../../test/fixtures/factories';
 import { systemClock } from '../clock';
 import type { Home } from '../model/home';
 import { setDeviceEntity } from './setDeviceEntity';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createDevice } from '../../../test/factories';
+import { createDevice } from '../../../test/fixtures/factories';
 import type { Device } from '../model/device';
 import { findCandidateDevice } from '../pointing/findCandidateDevice';
 import { getOverlapArc, listOverlaps } from './zoneOverlaps';

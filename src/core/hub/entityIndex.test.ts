@@ -1,4 +1,4 @@
-import { createEntity } from '../../../test/factories';
+import { createEntity } from '../../../test/fixtures/factories';
 import { createEntityIndex, searchEntityIndex } from './entityIndex';
 
 const lamp = createEntity({ entityId: 'light.hue_7', name: 'Lámpara de pie' });

@@ -1,4 +1,9 @@
-import { createDevice, createEntity, createHome, createMapping } from '../../../test/factories';
+import {
+  createDevice,
+  createEntity,
+  createHome,
+  createMapping,
+} from '../../../test/fixtures/factories';
 import type { Device } from '../model/device';
 import {
   clearEntityLinks,

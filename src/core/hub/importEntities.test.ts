@@ -1,4 +1,10 @@
-import { createDevice, createHome, createId, createRoom, ROOM_ID } from '../../../test/factories';
+import {
+  createDevice,
+  createHome,
+  createId,
+  createRoom,
+  ROOM_ID,
+} from '../../../test/fixtures/factories';
 import { systemClock } from '../clock';
 import { createDemoEntity } from '../demo/demoEntities';
 import { EMPTY_HOME, homeSchema } from '../model/home';

@@ -1,4 +1,4 @@
-import { createLogEntry, TIMESTAMP } from '../../../test/factories';
+import { createLogEntry, TIMESTAMP } from '../../../test/fixtures/factories';
 import { MAX_LOG_ENTRY_COUNT } from '../model/limits';
 import { convertToPhoneClock, mergeLogEntries } from './logEntries';
 

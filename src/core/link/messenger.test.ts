@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createId } from '../../../test/factories';
-import { createFakeWatchLink, type LinkSide } from '../../../test/fakeWatchLink';
+import { createFakeWatchLink, type LinkSide } from '../../../test/fakes/fakeWatchLink';
+import { createId } from '../../../test/fixtures/factories';
 import { encodePayloads, PROTOCOL_VERSION, VERSION_NOTICE_PAYLOAD } from './frames';
 import { linkMessageSchema } from './linkMessages';
 import { createMessenger } from './messenger';

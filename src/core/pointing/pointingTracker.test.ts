@@ -1,4 +1,4 @@
-import { createDevice } from '../../../test/factories';
+import { createDevice } from '../../../test/fixtures/factories';
 import { createPointingTracker, NO_ENGAGEMENT } from './pointingTracker';
 
 const lamp = createDevice({ id: 'lamp', bearingDeg: 90, zoneWidthDeg: 30 });

@@ -1,4 +1,4 @@
-import { createDevice } from '../../../test/factories';
+import { createDevice } from '../../../test/fixtures/factories';
 import type { PracticeAttempt } from '../link/captureMessages';
 import { evaluateAttempt } from './evaluateAttempt';
 

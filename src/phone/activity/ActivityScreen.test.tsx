@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { createLogEntry } from '../../../test/factories';
+import { createLogEntry } from '../../../test/fixtures/factories';
 import { renderPhone } from '../../../test/harness/renderApps';
 
 const okEntry = createLogEntry({

@@ -6,7 +6,7 @@ import {
   createMapping,
   createRoom,
   TIMESTAMP,
-} from '../../../test/factories';
+} from '../../../test/fixtures/factories';
 import { TEST_HUB_CREDENTIALS } from '../../../test/harness/createTestHub';
 import {
   renderPhone,

@@ -1,7 +1,7 @@
 import { act, userEvent } from '@testing-library/react-native';
 
+import { LAMP, LIVE_HOME } from '../../../test/fixtures/liveHome';
 import { renderApps, type RenderOptions } from '../../../test/harness/renderApps';
-import { LAMP, LIVE_HOME } from '../../../test/liveHome';
 
 async function openPointNow(options: RenderOptions = {}) {
   const apps = await renderApps({

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/editorInteractions';
-import { createDevice, createHome } from '../../../test/factories';
+import { createDevice, createHome } from '../../../test/fixtures/factories';
+import { pressButton } from '../../../test/harness/phoneInteractions';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 
 const home = createHome({ devices: [createDevice({ name: 'Floor lamp' })] });

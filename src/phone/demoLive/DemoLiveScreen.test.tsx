@@ -1,8 +1,8 @@
 import { act, userEvent } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { LIVE_HOME } from '../../../test/fixtures/liveHome';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
-import { LIVE_HOME } from '../../../test/liveHome';
 import { DWELL_MS } from '../../core/pointing/pointingTracker';
 
 function renderDemo(options: RenderOptions = {}) {

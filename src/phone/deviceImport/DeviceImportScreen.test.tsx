@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/editorInteractions';
-import { createDevice, createEntity, createHome, ROOM_ID } from '../../../test/factories';
+import { createDevice, createEntity, createHome, ROOM_ID } from '../../../test/fixtures/factories';
+import { pressButton } from '../../../test/harness/phoneInteractions';
 import {
   renderPhone,
   type RenderedApps,

@@ -1,4 +1,4 @@
-import { createEntity } from '../../../test/factories';
+import { createEntity } from '../../../test/fixtures/factories';
 import { createEntityIndex } from '../../core/hub/entityIndex';
 import { listAreaGroups } from './areaGroups';
 

@@ -1,13 +1,13 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { createHomeWithDevices } from '../../../test/createHomeWithDevices';
+import { createHomeWithDevices } from '../../../test/fixtures/createHomeWithDevices';
+import { createPosition, createRoom, ROOM_ID } from '../../../test/fixtures/factories';
 import {
   CAPTURE_DURATION_MS,
   performDrag,
   pressButton,
   typeSliderValue,
-} from '../../../test/editorInteractions';
-import { createPosition, createRoom, ROOM_ID } from '../../../test/factories';
+} from '../../../test/harness/phoneInteractions';
 import { renderApps, renderPhone, type RenderedApps } from '../../../test/harness/renderApps';
 
 const route = '/devices/floor-lamp';

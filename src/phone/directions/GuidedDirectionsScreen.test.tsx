@@ -1,6 +1,6 @@
-import { createHomeWithDevices } from '../../../test/createHomeWithDevices';
-import { CAPTURE_DURATION_MS, pressButton } from '../../../test/editorInteractions';
-import { createHome, createPosition, ROOM_ID } from '../../../test/factories';
+import { createHomeWithDevices } from '../../../test/fixtures/createHomeWithDevices';
+import { createHome, createPosition, ROOM_ID } from '../../../test/fixtures/factories';
+import { CAPTURE_DURATION_MS, pressButton } from '../../../test/harness/phoneInteractions';
 import { renderApps, renderPhone, type RenderedApps } from '../../../test/harness/renderApps';
 
 const route = `/rooms/${ROOM_ID}/directions`;

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/editorInteractions';
-import { createDevice, createHome } from '../../../test/factories';
+import { createDevice, createHome } from '../../../test/fixtures/factories';
 import { TEST_HUB_CREDENTIALS } from '../../../test/harness/createTestHub';
+import { pressButton } from '../../../test/harness/phoneInteractions';
 import { renderPhone, type RenderedApps } from '../../../test/harness/renderApps';
 
 const ADDRESS = '192.168.1.20:8123';

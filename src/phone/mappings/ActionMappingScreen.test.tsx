@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { ACTION_MAPPING_ROUTE, createMappedHome } from '../../../test/actionMappingHome';
+import { ACTION_MAPPING_ROUTE, createMappedHome } from '../../../test/fixtures/actionMappingHome';
 import {
   renderPhone,
   type RenderedApps,

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { ACTION_MAPPING_ROUTE, createMappedHome } from '../../../test/actionMappingHome';
+import { ACTION_MAPPING_ROUTE, createMappedHome } from '../../../test/fixtures/actionMappingHome';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 import type { ActionMapping } from '../../core/model/actionMapping';
 

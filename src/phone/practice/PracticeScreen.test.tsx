@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/editorInteractions';
+import { LIVE_HOME } from '../../../test/fixtures/liveHome';
+import { pressButton } from '../../../test/harness/phoneInteractions';
 import { renderApps } from '../../../test/harness/renderApps';
-import { LIVE_HOME } from '../../../test/liveHome';
 import { parseRecordingCsv } from '../../core/recording/parseRecordingCsv';
 
 async function renderPractice(headingDeg = 90) {

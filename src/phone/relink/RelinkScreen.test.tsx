@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/editorInteractions';
-import { createDevice, createHome, createMapping } from '../../../test/factories';
+import { createDevice, createHome, createMapping } from '../../../test/fixtures/factories';
+import { pressButton } from '../../../test/harness/phoneInteractions';
 import { renderPhone } from '../../../test/harness/renderApps';
 import { clearEntityLinks } from '../../core/hub/entityLinks';
 

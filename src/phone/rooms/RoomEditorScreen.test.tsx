@@ -1,12 +1,12 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { createHomeWithDevices } from '../../../test/createHomeWithDevices';
+import { createHomeWithDevices } from '../../../test/fixtures/createHomeWithDevices';
+import { createPosition, ROOM_ID } from '../../../test/fixtures/factories';
 import {
   CAPTURE_DURATION_MS,
   pressButton,
   typeSliderValue,
-} from '../../../test/editorInteractions';
-import { createPosition, ROOM_ID } from '../../../test/factories';
+} from '../../../test/harness/phoneInteractions';
 import { renderApps, renderPhone } from '../../../test/harness/renderApps';
 
 const route = `/rooms/${ROOM_ID}`;

@@ -1,8 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { createHomeWithDevices } from '../../../test/createHomeWithDevices';
-import { performDrag, pressButton } from '../../../test/editorInteractions';
-import { createDevice, createHome, createRoom, ROOM_ID } from '../../../test/factories';
+import { createHomeWithDevices } from '../../../test/fixtures/createHomeWithDevices';
+import { createDevice, createHome, createRoom, ROOM_ID } from '../../../test/fixtures/factories';
+import { performDrag, pressButton } from '../../../test/harness/phoneInteractions';
 import { renderPhone, type RenderedApps } from '../../../test/harness/renderApps';
 
 const home = createHomeWithDevices({ 'Floor lamp': { bearingDeg: 60 }, Television: {} });

@@ -1,8 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { createHomeWithDevices } from '../../../test/createHomeWithDevices';
-import { pressButton } from '../../../test/editorInteractions';
-import { ROOM_ID } from '../../../test/factories';
+import { createHomeWithDevices } from '../../../test/fixtures/createHomeWithDevices';
+import { ROOM_ID } from '../../../test/fixtures/factories';
+import { pressButton } from '../../../test/harness/phoneInteractions';
 import { renderPhone } from '../../../test/harness/renderApps';
 
 const route = '/unassigned';

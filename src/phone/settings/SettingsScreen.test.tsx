@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
-import { createHome, createRoom } from '../../../test/factories';
+import { createHome, createRoom } from '../../../test/fixtures/factories';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 import { PALETTES } from '../../theme/tokens';
 

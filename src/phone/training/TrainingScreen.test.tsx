@@ -1,15 +1,15 @@
 import { act } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/editorInteractions';
-import { createHome } from '../../../test/factories';
+import { createHome } from '../../../test/fixtures/factories';
+import { pressButton } from '../../../test/harness/phoneInteractions';
 import { renderApps, renderPhone } from '../../../test/harness/renderApps';
-import { createProfile } from '../../../test/synthetic/syntheticTraining';
 import {
   recordDoubleSnaps,
   recordGestures,
   recordNonSnaps,
   startRecording,
-} from '../../../test/trainingInteractions';
+} from '../../../test/harness/trainingInteractions';
+import { createProfile } from '../../../test/synthetic/syntheticTraining';
 
 const trainedHome = createHome({ profiles: [createProfile('flick_up', { quality: 0.88 })] });
 

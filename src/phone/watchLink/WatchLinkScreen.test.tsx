@@ -1,6 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
-import { createDevice, createHome } from '../../../test/factories';
+import { createDevice, createHome } from '../../../test/fixtures/factories';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 import { PROTOCOL_VERSION } from '../../core/link/frames';
 import { ACK_TIMEOUT_MS, MAX_SYNC_ATTEMPT_COUNT } from '../runtime/syncTransfer';

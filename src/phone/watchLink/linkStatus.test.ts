@@ -1,4 +1,4 @@
-import { TIMESTAMP } from '../../../test/factories';
+import { TIMESTAMP } from '../../../test/fixtures/factories';
 import { getLinkStatus } from './linkStatus';
 
 const SYNCED_STATE = {

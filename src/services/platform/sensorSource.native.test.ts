@@ -1,6 +1,6 @@
 import { Accelerometer, DeviceMotion, Gyroscope } from 'expo-sensors';
 
-import { createFakeLifecycle } from '../../../test/fakeServices';
+import { createFakeLifecycle } from '../../../test/fakes/fakeHardware';
 import { createSensorSource } from './sensorSource';
 
 function mockSensor() {

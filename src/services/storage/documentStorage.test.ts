@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { z } from 'zod';
 
-import { createMemoryStorage } from '../../../test/fakeServices';
+import { createMemoryStorage } from '../../../test/fakes/memoryStorage';
 import { createDocumentStorage, STORAGE_FAILURE } from './documentStorage';
 
 const KEY = 'names';

@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { watchLinkModule, type WearNode } from '../../../modules/watch-link';
-import { createFakeLifecycle } from '../../../test/fakeServices';
+import { createFakeLifecycle } from '../../../test/fakes/fakeHardware';
 import { createDataLayerLink } from './dataLayerLink';
 
 jest.mock('../../../modules/watch-link', () => ({

@@ -1,8 +1,8 @@
 import { act, userEvent } from '@testing-library/react-native';
 
-import { ROOM_ID } from '../../../test/factories';
+import { ROOM_ID } from '../../../test/fixtures/factories';
+import { LIVE_HOME } from '../../../test/fixtures/liveHome';
 import { renderWatch } from '../../../test/harness/renderApps';
-import { LIVE_HOME } from '../../../test/liveHome';
 import { startCaptureClient } from '../../core/capture/captureClient';
 import { CAPTURE_TIMEOUT_MS } from '../../core/capture/captureTiming';
 import type { CaptureRequest } from '../../core/link/captureMessages';

@@ -1,4 +1,4 @@
-import { createCaptureFixture, DIRECTION_CAPTURE_MS } from '../../../test/captureFixture';
+import { createCaptureFixture, DIRECTION_CAPTURE_MS } from '../../../test/fixtures/captureFixture';
 import { createSeededRandom } from '../../../test/synthetic/seededRandom';
 import { CAPTURE_TIMEOUT_MS } from '../../core/capture/captureTiming';
 

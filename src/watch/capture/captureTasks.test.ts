@@ -1,5 +1,5 @@
-import { createCaptureFixture, DIRECTION_CAPTURE_MS } from '../../../test/captureFixture';
-import { ROOM_ID } from '../../../test/factories';
+import { createCaptureFixture, DIRECTION_CAPTURE_MS } from '../../../test/fixtures/captureFixture';
+import { ROOM_ID } from '../../../test/fixtures/factories';
 import { LAMP } from '../../../test/runtime/linkedRuntimes';
 import { parseRecordingCsv } from '../../core/recording/parseRecordingCsv';
 import { DIRECTION_INTERVAL_MS } from './directionTask';

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
+import { EMPTY_ROOM, LAMP, LIVE_HOME } from '../../../test/fixtures/liveHome';
 import { renderWatch } from '../../../test/harness/renderApps';
-import { EMPTY_ROOM, LAMP, LIVE_HOME } from '../../../test/liveHome';
 import { createProfile } from '../../../test/synthetic/syntheticTraining';
 import { HOLD_DURATION_MS } from '../../core/live/liveState';
 import { WatchApp } from '../WatchApp';

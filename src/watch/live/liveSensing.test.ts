@@ -1,5 +1,5 @@
-import { EMPTY_ROOM, LAMP } from '../../../test/liveHome';
-import { startLiveSession } from '../../../test/liveSessionFixture';
+import { EMPTY_ROOM, LAMP } from '../../../test/fixtures/liveHome';
+import { startLiveSession } from '../../../test/fixtures/liveSessionFixture';
 import { IDLE_TIMEOUT_MS } from './liveSession';
 
 type Fixture = Awaited<ReturnType<typeof startLiveSession>>;

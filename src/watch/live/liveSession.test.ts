@@ -1,6 +1,6 @@
-import { createMapping } from '../../../test/factories';
-import { GARAGE_DOOR, LAMP, LIVE_HOME, TELEVISION } from '../../../test/liveHome';
-import { startLiveSession } from '../../../test/liveSessionFixture';
+import { createMapping } from '../../../test/fixtures/factories';
+import { GARAGE_DOOR, LAMP, LIVE_HOME, TELEVISION } from '../../../test/fixtures/liveHome';
+import { startLiveSession } from '../../../test/fixtures/liveSessionFixture';
 import { getDisplayedDeviceId, HOLD_TIMEOUT_MS } from '../../core/live/liveState';
 import type { ActionMapping } from '../../core/model/actionMapping';
 

@@ -1,7 +1,7 @@
 import { userEvent } from '@testing-library/react-native';
 
+import { LAMP, LIVE_HOME, TELEVISION } from '../../../test/fixtures/liveHome';
 import { renderWatch } from '../../../test/harness/renderApps';
-import { LAMP, LIVE_HOME, TELEVISION } from '../../../test/liveHome';
 
 it.each([
   ['none', /Pointing and gestures are off/],

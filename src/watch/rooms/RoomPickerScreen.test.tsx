@@ -1,9 +1,9 @@
 import { act, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { createPosition, createRoom } from '../../../test/factories';
+import { createPosition, createRoom } from '../../../test/fixtures/factories';
+import { LAMP, LIVE_HOME } from '../../../test/fixtures/liveHome';
 import { renderWatch } from '../../../test/harness/renderApps';
-import { LAMP, LIVE_HOME } from '../../../test/liveHome';
 import { DEFAULT_ZONE } from '../../core/model/zone';
 
 /** Covers the countdown, the still second and the result screen. */

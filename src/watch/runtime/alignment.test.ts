@@ -1,4 +1,4 @@
-import { createHome, createPosition, createRoom, ROOM_ID } from '../../../test/factories';
+import { createHome, createPosition, createRoom, ROOM_ID } from '../../../test/fixtures/factories';
 import { createLinkedRuntimes } from '../../../test/runtime/linkedRuntimes';
 
 async function createWatch(referenceHeadingDeg: number | null) {

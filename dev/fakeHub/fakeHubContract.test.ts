@@ -1,11 +1,15 @@
-import { startFakeHub } from '../dev/fakeHub/startFakeHub';
-import { parseEntity } from '../src/core/hub/parseEntities';
-import { createEntity } from './factories';
-import { AREA_ENTITY_IDS, AREA_NAME, UNAVAILABLE_ENTITY_ID } from './hubContract/contractHub';
 // The demo entities of Home Assistant 2027.1.0, reduced to the attributes that Tino reads.
-import demoStates from './hubContract/demoStates.json';
-import { describeHubContract } from './hubContract/hubContract';
-import { assertDemoHub } from './hubContract/requireDemoHub';
+import { parseEntity } from '../../src/core/hub/parseEntities';
+import { createEntity } from '../../test/fixtures/factories';
+import {
+  AREA_ENTITY_IDS,
+  AREA_NAME,
+  UNAVAILABLE_ENTITY_ID,
+} from '../../test/hubContract/contractHub';
+import demoStates from '../../test/hubContract/demoStates.json';
+import { describeHubContract } from '../../test/hubContract/hubContract';
+import { assertDemoHub } from '../../test/hubContract/requireDemoHub';
+import { startFakeHub } from './startFakeHub';
 
 describeHubContract(async (temperatureUnit) => {
   const { baseUrl, token, close } = await startFakeHub({

@@ -1,8 +1,8 @@
-import type { GestureKind } from '../src/core/model/trigger';
-import { NON_SNAP_DURATION_MS } from '../src/core/training/trainingPlan';
-import { pressButton } from './editorInteractions';
-import type { RenderedApps } from './harness/renderApps';
-import type { GestureOptions } from './synthetic/armMotions';
+import type { GestureKind } from '../../src/core/model/trigger';
+import { NON_SNAP_DURATION_MS } from '../../src/core/training/trainingPlan';
+import type { GestureOptions } from '../synthetic/armMotions';
+import { pressButton } from './phoneInteractions';
+import type { RenderedApps } from './renderApps';
 
 /** Covers the watch's countdown and the steady pose before the first gesture. */
 const COUNTDOWN_MS = 4_000;

@@ -2,7 +2,7 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { RenderedApps } from './harness/renderApps';
+import type { RenderedApps } from './renderApps';
 
 /** Covers the watch's countdown and its second of stillness. */
 export const CAPTURE_DURATION_MS = 5_000;

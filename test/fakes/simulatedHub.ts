@@ -10,7 +10,7 @@ import {
 } from '../../src/core/hub/hubClient';
 import type { HubEntity } from '../../src/core/hub/hubEntity';
 import { createInMemoryHub } from '../../src/core/hub/inMemoryHub';
-import type { LinkSide } from '../fakeWatchLink';
+import type { LinkSide } from './fakeWatchLink';
 
 export const HUB_CREDENTIALS = { baseUrl: 'https://hub.example', token: 'first.secret.token' };
 

@@ -1,5 +1,5 @@
-import type { Clock } from '../src/core/clock';
-import { MAX_PAYLOAD_BYTES, type PeerStatus, type WatchLink } from '../src/core/link/watchLink';
+import type { Clock } from '../../src/core/clock';
+import { MAX_PAYLOAD_BYTES, type PeerStatus, type WatchLink } from '../../src/core/link/watchLink';
 
 const FAKE_WATCH_NAME = 'Pixel Watch 3';
 const FAKE_PHONE_NAME = 'Pixel 9';
