@@ -11,7 +11,7 @@ import {
   type InMemoryHub,
   type InMemoryHubOptions,
 } from '../../src/core/hub/inMemoryHub';
-import { parseJson } from '../../src/core/parseJson';
+import { parseJson } from '../../src/core/text/parseJson';
 import { FAKE_HUB_AREAS, FAKE_HUB_ENTITIES } from './fakeHubHome';
 import { FAKE_HUB_TOKEN, HUB_FAULTS, type FakeHubState, type HubFault } from './fakeHubSettings';
 import { FAULT_REPLIES, writeReply, writeSlowReply, writeTricklingReply } from './faultReplies';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { HubArea } from '../../src/core/hub/hubEntity';
 import { REGISTRY_COMMANDS } from '../../src/core/hub/parseAreas';
-import { parseJson } from '../../src/core/parseJson';
+import { parseJson } from '../../src/core/text/parseJson';
 
 const HOME_ASSISTANT_VERSION = '2027.1.0';
 

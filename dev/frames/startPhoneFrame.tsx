@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 
 import { version } from '../../package.json';
+import { resetToRooms } from '../../src/phone/common/resetToRooms';
 import { PhoneApp } from '../../src/phone/PhoneApp';
 import { createPhoneRuntime } from '../../src/phone/runtime/createPhoneRuntime';
-import { resetToRooms } from '../../src/phone/shell/resetToRooms';
 import { createFakeLifecycle } from '../../test/fakes/fakeHardware';
 import { browserFileTransfer } from './browserFileTransfer';
 import { createBrowserServices } from './browserServices';

@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderPhone } from '../../test/harness/renderApps';
-import { resetToRooms } from './shell/resetToRooms';
+import { resetToRooms } from './common/resetToRooms';
 
 function pressButton(name: string) {
   return fireEventAsync.press(screen.getByRole('button', { name }));

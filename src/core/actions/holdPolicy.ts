@@ -1,8 +1,8 @@
 import { getStringAttribute } from '../hub/entityAttributes';
 import type { HubEntity } from '../hub/hubEntity';
-import { normalizeSearchText } from '../hub/normalizeSearchText';
 import type { ActionMapping } from '../model/actionMapping';
 import { getEntityDomain, type Device } from '../model/device';
+import { normalizeSearchText } from '../text/normalizeSearchText';
 
 const SECURITY_DOMAINS = ['lock', 'alarm_control_panel'];
 const ENTRANCE_COVER_CLASSES = ['door', 'gate', 'garage'];

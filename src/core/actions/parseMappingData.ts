@@ -4,8 +4,8 @@ import {
   type MappingDataErrorCode,
 } from '../model/actionMapping';
 import { MAX_MAPPING_DATA_LENGTH } from '../model/limits';
-import { parseJson } from '../parseJson';
 import type { Result } from '../result';
+import { parseJson } from '../text/parseJson';
 
 export type MappingDataParseErrorCode = MappingDataErrorCode | 'invalid_json' | 'not_an_object';
 

@@ -1,7 +1,7 @@
-import { parseName } from '../home/names';
 import { getDeviceDomain } from '../model/device';
 import type { Home } from '../model/home';
 import { MAX_POSITIONS_PER_ROOM } from '../model/limits';
+import { parseName } from '../text/names';
 
 type RecordErrorCause = 'invalid_value' | 'duplicate' | 'missing_reference' | 'too_many_positions';
 

@@ -9,10 +9,10 @@ import {
   TIMESTAMP,
 } from '../../../test/fixtures/factories';
 import { createProfile } from '../../../test/synthetic/syntheticTraining';
-import { normalizeName, parseName } from '../home/names';
 import { homeSchema, type Home } from '../model/home';
 import { MAX_POSITIONS_PER_ROOM, MAX_ROOM_COUNT } from '../model/limits';
 import { DEFAULT_ZONE } from '../model/zone';
+import { normalizeName, parseName } from '../text/names';
 import { formatBackup, type Backup } from './backup';
 import { findRecordError } from './findRecordError';
 import { parseBackup } from './parseBackup';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { normalizeName } from '../home/names';
 import { homeSchema, type Home } from '../model/home';
-import { parseJson } from '../parseJson';
+import { normalizeName } from '../text/names';
+import { parseJson } from '../text/parseJson';
 import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema, type Backup } from './backup';
 import { findRecordError, type RecordError } from './findRecordError';
 

@@ -1,10 +1,10 @@
 import { createDefaultMappings } from '../actions/defaultMappings';
 import { findRequiredEntityDomain, linkDeviceToEntity } from '../hub/entityLinks';
 import type { HubEntity } from '../hub/hubEntity';
-import { truncateName } from '../hub/truncateName';
 import { getEntityDomain } from '../model/device';
 import type { RecordContext } from '../model/fields';
 import type { Home } from '../model/home';
+import { truncateName } from '../text/truncateName';
 import { updateDevice } from './deviceEdits';
 
 /**

@@ -1,6 +1,6 @@
 import { getDeviceDomain, getEntityDomain, type DeviceDomain } from '../model/device';
+import { normalizeSearchText } from '../text/normalizeSearchText';
 import type { HubArea, HubEntity } from './hubEntity';
-import { normalizeSearchText } from './normalizeSearchText';
 
 /** Domains that report a value or serve the hub itself, with nothing for a gesture to control. */
 const READ_ONLY_DOMAINS = new Set([

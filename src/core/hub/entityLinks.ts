@@ -1,10 +1,10 @@
 import { isHoldSuggested } from '../actions/holdPolicy';
 import { getDeviceDomain, getEntityDomain, type Device } from '../model/device';
 import type { Home } from '../model/home';
+import { normalizeSearchText } from '../text/normalizeSearchText';
+import { truncateName } from '../text/truncateName';
 import { getStringAttribute } from './entityAttributes';
 import type { HubEntity } from './hubEntity';
-import { normalizeSearchText } from './normalizeSearchText';
-import { truncateName } from './truncateName';
 
 interface LinkOptions {
   isDemo: boolean;

@@ -5,10 +5,10 @@ import { createEmptyRoom } from '../home/roomEdits';
 import { ZONE_COLOR_COUNT, type Device } from '../model/device';
 import type { RecordContext } from '../model/fields';
 import type { Home } from '../model/home';
+import { normalizeSearchText } from '../text/normalizeSearchText';
+import { truncateName } from '../text/truncateName';
 import { linkDeviceToEntity } from './entityLinks';
 import type { HubEntity } from './hubEntity';
-import { normalizeSearchText } from './normalizeSearchText';
-import { truncateName } from './truncateName';
 
 interface ImportOptions {
   /** The room of each device that has no roomName; null leaves it unassigned. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { normalizeName } from '../home/names';
+import { normalizeName } from '../text/names';
 import type { HubResult } from './hubClient';
 import type { HubArea } from './hubEntity';
 

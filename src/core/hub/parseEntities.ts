@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { normalizeName } from '../home/names';
 import { entityIdSchema } from '../model/fields';
 import { MAX_ENTITY_COUNT } from '../model/limits';
+import { normalizeName } from '../text/names';
 import type { HubResult } from './hubClient';
 import type { HubEntity } from './hubEntity';
 

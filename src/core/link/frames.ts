@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseJson } from '../parseJson';
+import { parseJson } from '../text/parseJson';
 import { MAX_PAYLOAD_BYTES } from './watchLink';
 
 /** Increment this when a message changes in a way that the previous release cannot read. */

@@ -1,5 +1,5 @@
-import { parseJson } from '../parseJson';
 import type { Unsubscribe } from '../subscription';
+import { parseJson } from '../text/parseJson';
 import { createFrameAssembler } from './frameAssembler';
 import {
   encodePayloads,

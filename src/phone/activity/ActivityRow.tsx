@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { TriggerIcon } from '../../components/TriggerIcon';
 import type { ActionLogEntry } from '../../core/model/actionLog';
 import { useFormatters } from '../../i18n/useFormatters';
-import { OutcomeLine } from './OutcomeLine';
+import { OutcomeLine } from '../common/OutcomeLine';
 
 export function ActivityRow({ entry }: { entry: ActionLogEntry }): ReactElement {
   const { t } = useTranslation();

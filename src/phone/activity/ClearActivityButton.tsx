@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useActivityStore } from '../runtime/PhoneRuntimeContext';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 
 export function ClearActivityButton(): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHaptics } from '../../components/useHaptics';
-import { parseName } from '../../core/home/names';
 import { MAX_NAME_LENGTH } from '../../core/model/limits';
+import { parseName } from '../../core/text/names';
 import type { SaveResult } from '../runtime/saveResult';
 
 interface DemoNameForm {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { addDevice, createEmptyDevice } from '../../core/home/deviceEdits';
+import { NotFoundScreen } from '../common/NotFoundScreen';
 import { useHomeDraft } from '../homeDraft/useHomeDraft';
 import { usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { DeviceEditor } from './DeviceEditor';
 
 interface DeviceEditorScreenProps {

@@ -8,8 +8,8 @@ import type { RowContentProps } from '../../components/RowContent';
 import { setDeviceEntity } from '../../core/home/setDeviceEntity';
 import type { HubEntity } from '../../core/hub/hubEntity';
 import type { Device } from '../../core/model/device';
+import { EntityPickerSheet } from '../entities/EntityPickerSheet';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
-import { EntityPickerSheet } from '../hub/EntityPickerSheet';
 import {
   useEntityStore,
   useHomeStore,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NavigationRow } from '../../components/NavigationRow';
 import { moveDevice, updateDevice } from '../../core/home/deviceEdits';
 import type { Device } from '../../core/model/device';
-import { NameField } from '../homeDraft/NameField';
+import { NameField } from '../common/NameField';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
 import { RoomPickerSheet } from '../rooms/RoomPickerSheet';
 import { EntityRow } from './EntityRow';

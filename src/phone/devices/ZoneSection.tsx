@@ -14,14 +14,14 @@ import type { Device } from '../../core/model/device';
 import { listRoomDevices } from '../../core/model/homeQueries';
 import type { Direction, Zone } from '../../core/model/zone';
 import { useTheme } from '../../theme/ThemeProvider';
+import { PointNowButton } from '../capture/PointNowButton';
 import { Compass } from '../compass/Compass';
 import { CompassLegend } from '../compass/CompassLegend';
 import { ZoneNumber } from '../compass/ZoneNumber';
-import { OverheadOffer } from '../directions/OverheadOffer';
-import { PointNowButton } from '../directions/PointNowButton';
-import { PositionChips } from '../homeDraft/PositionChips';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
-import { useSelectedPosition } from '../homeDraft/useSelectedPosition';
+import { OverheadOffer } from '../zones/OverheadOffer';
+import { PositionChips } from '../zones/PositionChips';
+import { useSelectedPosition } from '../zones/useSelectedPosition';
 import { ZoneSliders } from './ZoneSliders';
 import { ZoneWarnings } from './ZoneWarnings';
 

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { listOverlaps } from '../../core/home/zoneOverlaps';
 import type { Device } from '../../core/model/device';
 import { hasDirection } from '../../core/model/zone';
-import { useZoneText } from '../directions/useZoneText';
+import { useZoneText } from '../zones/useZoneText';
 
 interface ZoneWarningsProps {
   device: Device;

@@ -1,7 +1,7 @@
-import { parseName } from '../../core/home/names';
 import type { Device } from '../../core/model/device';
 import type { Home } from '../../core/model/home';
 import type { Zone } from '../../core/model/zone';
+import { parseName } from '../../core/text/names';
 
 type DeviceField = 'entity' | 'name' | 'pitchBand';
 

@@ -5,8 +5,8 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigateBack';
 import type { RoomLocation } from '../../core/home/positionEdits';
+import { NotFoundScreen } from '../common/NotFoundScreen';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { GuidedDirectionsFlow } from './GuidedDirectionsFlow';
 
 export function GuidedDirectionsScreen({ roomId, positionId }: RoomLocation): ReactElement {

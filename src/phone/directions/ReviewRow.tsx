@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { Device } from '../../core/model/device';
-import { ZoneRowContent } from './ZoneRowContent';
+import { ZoneRowContent } from '../zones/ZoneRowContent';
 
 interface ReviewRowProps {
   device: Device;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useUnsavedChangesGuard } from '../shell/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
 import type { HomeDraft, HomeEdit } from './useHomeDraft';
 
 interface DraftNavigation {

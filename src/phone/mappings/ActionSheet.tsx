@@ -6,7 +6,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Sheet } from '../../components/Sheet';
 import { getTriggerActionId } from '../../core/actions/actionCatalog';
 import type { CatalogAction } from '../../core/actions/catalog/catalogAction';
-import { deleteMapping, setMapping } from '../../core/actions/mappingEdits';
+import { deleteMapping, setMapping } from '../../core/home/mappingEdits';
 import type { ServiceAction } from '../../core/model/actionMapping';
 import type { Device } from '../../core/model/device';
 import type { Home } from '../../core/model/home';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import type { ActionOutcome } from '../../core/model/actionOutcome';
-import { OutcomeLine } from '../activity/OutcomeLine';
+import { OutcomeLine } from '../common/OutcomeLine';
 
 interface TestResultProps {
   outcome: ActionOutcome;

@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { deleteDevice } from '../../core/home/deviceEdits';
 import type { Device } from '../../core/model/device';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 
 /** Removes the devices that a real hub will never have, such as those of the sample home. */
 export function DeleteUnmatchedButton({ devices }: { devices: Device[] }): ReactElement | null {

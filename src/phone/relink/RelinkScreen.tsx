@@ -15,13 +15,13 @@ import {
   type RelinkProposal,
 } from '../../core/hub/entityLinks';
 import type { Device } from '../../core/model/device';
+import { resetToRooms } from '../common/resetToRooms';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { EntityListSkeleton } from '../entities/EntityListSkeleton';
 import { EntityLoadError } from '../entities/EntityLoadError';
+import { EntityPickerSheet } from '../entities/EntityPickerSheet';
 import { useHubEntities } from '../entities/useHubEntities';
-import { EntityPickerSheet } from '../hub/EntityPickerSheet';
 import { useEntityStore, useHomeStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
-import { resetToRooms } from '../shell/resetToRooms';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 import { RelinkList } from './RelinkList';
 
 function openDeviceImport(): void {

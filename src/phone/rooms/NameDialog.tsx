@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../components/Dialog';
-import { parseName } from '../../core/home/names';
-import { NameField } from '../homeDraft/NameField';
+import { parseName } from '../../core/text/names';
+import { NameField } from '../common/NameField';
 
 interface NameDialogProps {
   title: string;

@@ -15,7 +15,7 @@ import {
 } from '../../core/home/positionEdits';
 import { roundBearingDeg } from '../../core/pointing/angles';
 import { useFormatters } from '../../i18n/useFormatters';
-import { PointNowButton } from '../directions/PointNowButton';
+import { PointNowButton } from '../capture/PointNowButton';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
 import { NameDialog } from './NameDialog';
 

@@ -8,8 +8,8 @@ import { Card } from '../../components/Card';
 import { getReference, setZone, type RoomLocation } from '../../core/home/positionEdits';
 import type { Device } from '../../core/model/device';
 import { Compass } from '../compass/Compass';
-import { FitZonesButton } from '../directions/FitZonesButton';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
+import { FitZonesButton } from '../zones/FitZonesButton';
 
 interface RoomCompassCardProps {
   draft: HomeDraft;

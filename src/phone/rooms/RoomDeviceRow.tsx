@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { DeviceIcon } from '../../components/DeviceIcon';
 import { Icon } from '../../components/Icon';
 import type { Device } from '../../core/model/device';
-import { ZoneRowContent } from '../directions/ZoneRowContent';
+import { ZoneRowContent } from '../zones/ZoneRowContent';
 
 interface RoomDeviceRowProps {
   device: Device;

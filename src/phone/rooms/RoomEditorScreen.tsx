@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '../../components/EditorScreen';
-import { parseName } from '../../core/home/names';
 import { addRoom, createEmptyRoom, deleteRoom, renameRoom } from '../../core/home/roomEdits';
 import type { Room } from '../../core/model/room';
-import { DeleteButton } from '../homeDraft/DeleteButton';
-import { NameField } from '../homeDraft/NameField';
+import { parseName } from '../../core/text/names';
+import { DeleteButton } from '../common/DeleteButton';
+import { NameField } from '../common/NameField';
+import { NotFoundScreen } from '../common/NotFoundScreen';
 import { SaveFooter } from '../homeDraft/SaveFooter';
 import { useDraftNavigation } from '../homeDraft/useDraftNavigation';
 import { useHomeDraft, type HomeDraft } from '../homeDraft/useHomeDraft';
 import { useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { RoomForm } from './RoomForm';
 
 export function RoomEditorScreen({ roomId }: { roomId: string }): ReactElement {

@@ -15,8 +15,8 @@ import { RowContent } from '../../components/RowContent';
 import { moveDevice } from '../../core/home/deviceEdits';
 import type { Device } from '../../core/model/device';
 import { SCREEN_GUTTER } from '../../theme/tokens';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 import { RoomPickerSheet } from './RoomPickerSheet';
 
 export function UnassignedScreen(): ReactElement {

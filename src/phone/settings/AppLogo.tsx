@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Beam } from '../welcome/Beam';
+import { Beam } from '../common/Beam';
 
 export function AppLogo(): ReactElement {
   return (

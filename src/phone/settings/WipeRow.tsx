@@ -5,9 +5,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import type { IconName } from '../../components/Icon';
 import { NavigationRow } from '../../components/NavigationRow';
 import { Notice } from '../../components/Notice';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useSyncStore } from '../runtime/PhoneRuntimeContext';
 import type { SaveResult } from '../runtime/saveResult';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 
 interface WipeRowProps {
   translationKey: 'disconnectHub' | 'deleteAllData';

@@ -1,6 +1,6 @@
 import type { Settings } from '../../core/model/settings';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useSettingsStore } from '../runtime/PhoneRuntimeContext';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 
 export function useUpdateSettings(): (patch: Partial<Settings>) => void {
   const updateSettings = useSettingsStore((state) => state.updateSettings);

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../theme/ThemeProvider';
+import { WriteRetryProvider } from '../common/WriteRetryProvider';
 import { useStorageStore } from '../runtime/PhoneRuntimeContext';
 import { UnreadableStorageScreen } from './UnreadableStorageScreen';
-import { WriteRetryProvider } from './WriteRetryProvider';
 
 export function RootLayout(): ReactElement {
   const { colors } = useTheme();

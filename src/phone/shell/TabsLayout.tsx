@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { TabOverlayHeightContext } from '../../components/ScreenFrame';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useIsSetUp } from '../common/useIsSetUp';
 import { WatchStatusBar } from '../watchLink/WatchStatusBar';
 import { FloatingBarSlot } from './FloatingBarSlot';
 import { TabBar } from './TabBar';
-import { useIsSetUp } from './useIsSetUp';
 
 /** Applies until the first layout, which includes the safe area and the font scale. */
 const ESTIMATED_OVERLAY_HEIGHT = 125;

@@ -5,8 +5,8 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useStorageStore } from '../runtime/PhoneRuntimeContext';
-import { useRetryableWrite } from './WriteRetryProvider';
 
 export function UnreadableStorageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { Text } from '../../components/Text';
 import { removeProfile } from '../../core/home/profileEdits';
 import type { GestureKind } from '../../core/model/trigger';
 import { listTrainingPrompts } from '../../core/training/trainingPlan';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 import { GestureAnimation } from './GestureAnimation';
 import { TrainingFrame } from './TrainingFrame';
 

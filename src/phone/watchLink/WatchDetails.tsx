@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import type { WatchReport } from '../../core/link/watchReport';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useCurrentTimeMs } from './useCurrentTimeMs';
+import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 
 interface DetailRowProps {
   label: string;

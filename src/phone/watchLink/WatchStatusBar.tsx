@@ -7,9 +7,9 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 import { useSyncStore } from '../runtime/PhoneRuntimeContext';
 import { LINK_STATUS_STYLES } from './linkStatus';
-import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { useLinkStatus } from './useLinkStatus';
 
 /** The bar above the tabs, which opens Watch Link. */

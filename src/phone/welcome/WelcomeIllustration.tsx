@@ -11,8 +11,8 @@ import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg'
 import { Icon } from '../../components/Icon';
 import { LONG_TIMING } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
+import { Beam } from '../common/Beam';
 import { createArcPath, getPoint } from '../compass/compassGeometry';
-import { Beam } from './Beam';
 
 // Lengths are in scene units, measured from the dot. The scene is scaled to the available space.
 const SCENE_RADIUS = 356;

@@ -7,10 +7,10 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Text } from '../../components/Text';
+import { PendingWipeNotice } from '../common/PendingWipeNotice';
+import { useIsSetUp } from '../common/useIsSetUp';
+import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
-import { PendingWipeNotice } from '../shell/PendingWipeNotice';
-import { useIsSetUp } from '../shell/useIsSetUp';
-import { useRetryableWrite } from '../shell/WriteRetryProvider';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const WORDMARK_STYLE = { fontSize: 46, lineHeight: 54, letterSpacing: -1.4 };

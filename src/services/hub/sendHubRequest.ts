@@ -8,7 +8,7 @@ import {
   type HubRequestOptions,
   type HubResult,
 } from '../../core/hub/hubClient';
-import { parseJson } from '../../core/parseJson';
+import { parseJson } from '../../core/text/parseJson';
 
 const MAX_DETAIL_LENGTH = 200;
 

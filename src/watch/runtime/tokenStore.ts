@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hubTokenSchema, type HubToken } from '../../core/link/linkMessages';
 import type { Snapshot } from '../../core/link/snapshot';
-import { parseJson } from '../../core/parseJson';
+import { parseJson } from '../../core/text/parseJson';
 import type { SecureStorage } from '../../services/serviceTypes';
 import { createKeystore } from '../../services/storage/keystore';
 

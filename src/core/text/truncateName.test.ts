@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { normalizeName } from '../home/names';
 import { nameSchema } from '../model/fields';
+import { normalizeName } from './names';
 import { truncateName } from './truncateName';
 
 it('cuts a 90-character name to 40 characters', () => {

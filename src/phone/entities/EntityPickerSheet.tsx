@@ -7,9 +7,9 @@ import { Sheet } from '../../components/Sheet';
 import { useHaptics } from '../../components/useHaptics';
 import type { HubEntity } from '../../core/hub/hubEntity';
 import { getEntityDomain } from '../../core/model/device';
-import { EntityBrowser } from '../entities/EntityBrowser';
-import { EntityRowContent } from '../entities/EntityRowContent';
-import { useHubEntities } from '../entities/useHubEntities';
+import { EntityBrowser } from './EntityBrowser';
+import { EntityRowContent } from './EntityRowContent';
+import { useHubEntities } from './useHubEntities';
 
 interface EntityPickerSheetProps {
   isOpen: boolean;

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../components/TextField';
-import { parseName } from '../../core/home/names';
 import { MAX_NAME_LENGTH } from '../../core/model/limits';
+import { parseName } from '../../core/text/names';
 
 interface NameFieldProps extends Omit<ComponentProps<typeof TextField>, 'label' | 'errorMessage'> {
   value: string;

@@ -4,8 +4,8 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
 import type { Direction } from '../../core/model/zone';
-import { PointNowSheet } from '../capture/PointNowSheet';
-import type { DirectionCaptureRequest } from '../capture/useDirectionCapture';
+import { PointNowSheet } from './PointNowSheet';
+import type { DirectionCaptureRequest } from './useDirectionCapture';
 
 interface PointNowButtonProps {
   request: DirectionCaptureRequest;
