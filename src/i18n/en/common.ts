@@ -15,6 +15,16 @@ export const common = {
   test: 'Test',
   tryAgain: 'Try again',
   untrained: 'Untrained',
+  nameErrors: {
+    name_empty: 'Enter a name.',
+    name_too_long: 'Use {{maxLength}} characters or fewer.',
+  },
+  invalidField: 'Not saved. Check “{{field}}”.',
+  saveFirst: {
+    title: 'Save your changes first?',
+    message: 'The next screen works with what’s saved.',
+    confirm: 'Save and continue',
+  },
   numberEntry: {
     open: '{{label}}: {{value}}. Type a value',
     title: 'Type a value',

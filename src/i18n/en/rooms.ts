@@ -25,16 +25,6 @@ export const rooms = {
     message_one: 'Its device keeps its actions and becomes unassigned.',
     message_other: 'Its {{count, number}} devices keep their actions and become unassigned.',
   },
-  nameErrors: {
-    name_empty: 'Enter a name.',
-    name_too_long: 'Use {{maxLength}} characters or fewer.',
-  },
-  invalidField: 'Not saved. Check “{{field}}”.',
-  saveFirst: {
-    title: 'Save your changes first?',
-    message: 'The next screen works with what’s saved.',
-    confirm: 'Save and continue',
-  },
   unassigned: {
     title: 'Unassigned',
     summary_one: '{{count, number}} device needs a room',

@@ -17,6 +17,16 @@ export const common: typeof english = {
   test: 'Probar',
   tryAgain: 'Reintentar',
   untrained: 'Sin entrenar',
+  nameErrors: {
+    name_empty: 'Escribe un nombre.',
+    name_too_long: 'Usa {{maxLength}} caracteres como máximo.',
+  },
+  invalidField: 'No se ha guardado. Revisa «{{field}}».',
+  saveFirst: {
+    title: '¿Guardar antes los cambios?',
+    message: 'La siguiente pantalla usa lo que está guardado.',
+    confirm: 'Guardar y continuar',
+  },
   numberEntry: {
     open: '{{label}}: {{value}}. Escribir un valor',
     title: 'Escribe un valor',

@@ -28,16 +28,6 @@ export const rooms: typeof english = {
     message_other:
       'Sus {{count, number}} dispositivos conservan sus acciones y quedan sin asignar.',
   },
-  nameErrors: {
-    name_empty: 'Escribe un nombre.',
-    name_too_long: 'Usa {{maxLength}} caracteres como máximo.',
-  },
-  invalidField: 'No se ha guardado. Revisa «{{field}}».',
-  saveFirst: {
-    title: '¿Guardar antes los cambios?',
-    message: 'La siguiente pantalla usa lo que está guardado.',
-    confirm: 'Guardar y continuar',
-  },
   unassigned: {
     title: 'Sin asignar',
     summary_one: '{{count, number}} dispositivo sin habitación',

@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
+import { DeleteButton } from '../common/DeleteButton';
 import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useActivityStore } from '../runtime/PhoneRuntimeContext';
 
@@ -10,29 +9,14 @@ export function ClearActivityButton(): ReactElement {
   const { t } = useTranslation();
   const clearEntries = useActivityStore((state) => state.clearEntries);
   const runWrite = useRetryableWrite();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function clearActivity(): void {
-    setIsDialogOpen(false);
-    void runWrite(clearEntries);
-  }
 
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        label={t('activity.clear.label')}
-        onPress={() => setIsDialogOpen(true)}
-      />
-      <ConfirmDialog
-        isOpen={isDialogOpen}
-        title={t('activity.clear.title')}
-        message={t('activity.clear.message')}
-        confirmLabel={t('activity.clear.confirm')}
-        isDestructive
-        onConfirm={clearActivity}
-        onCancel={() => setIsDialogOpen(false)}
-      />
-    </>
+    <DeleteButton
+      label={t('activity.clear.label')}
+      title={t('activity.clear.title')}
+      message={t('activity.clear.message')}
+      confirmLabel={t('activity.clear.confirm')}
+      onConfirm={() => void runWrite(clearEntries)}
+    />
   );
 }

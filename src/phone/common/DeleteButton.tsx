@@ -10,14 +10,17 @@ interface DeleteButtonProps {
   title: string;
   /** States the consequence of the deletion. */
   message: string;
+  /** Defaults to "Delete". */
+  confirmLabel?: string;
   onConfirm: () => void;
 }
 
-/** An editor's header action, which asks for confirmation. */
+/** A header action that asks for confirmation. */
 export function DeleteButton({
   label,
   title,
   message,
+  confirmLabel,
   onConfirm,
 }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +37,7 @@ export function DeleteButton({
       <ConfirmDialog
         title={title}
         message={message}
-        confirmLabel={t('common.delete')}
+        confirmLabel={confirmLabel ?? t('common.delete')}
         isOpen={isConfirming}
         isDestructive
         onConfirm={confirmDeletion}

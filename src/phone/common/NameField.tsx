@@ -16,7 +16,7 @@ export function NameField({ hasSubmitted, ...fieldProps }: NameFieldProps): Reac
   const result = parseName(fieldProps.value);
   const errorMessage =
     !result.ok && (hasSubmitted || result.errorCode === 'name_too_long')
-      ? t(`rooms.nameErrors.${result.errorCode}`, { maxLength: MAX_NAME_LENGTH })
+      ? t(`common.nameErrors.${result.errorCode}`, { maxLength: MAX_NAME_LENGTH })
       : null;
 
   return (

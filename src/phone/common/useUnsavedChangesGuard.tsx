@@ -1,10 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { navigateBack } from '../../components/navigateBack';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface UnsavedChangesGuard {
   /** The "Discard changes?" dialog. The screen must render it. */
@@ -15,7 +14,6 @@ interface UnsavedChangesGuard {
 
 /** Asks before any navigation, Android back included, removes a screen with unsaved changes. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeavingRef = useRef(false);
@@ -37,13 +35,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   }
 
   const discardDialog = (
-    <ConfirmDialog
+    <DiscardChangesDialog
       isOpen={blockedAction !== null}
-      title={t('shell.unsavedChanges.title')}
-      message={t('shell.unsavedChanges.message')}
-      confirmLabel={t('shell.unsavedChanges.discard')}
-      cancelLabel={t('shell.unsavedChanges.keepEditing')}
-      isDestructive
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />

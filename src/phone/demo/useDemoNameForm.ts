@@ -37,7 +37,7 @@ export function useDemoNameForm(
     const parsedName = parseName(value);
     if (!parsedName.ok) {
       setErrorMessage(
-        t(`rooms.nameErrors.${parsedName.errorCode}`, { maxLength: MAX_NAME_LENGTH }),
+        t(`common.nameErrors.${parsedName.errorCode}`, { maxLength: MAX_NAME_LENGTH }),
       );
       return;
     }

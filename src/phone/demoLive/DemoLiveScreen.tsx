@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/EditorScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigateBack';
-import { Notice } from '../../components/Notice';
 import { OptionSheet } from '../../components/OptionSheet';
 import { findPointingLocation } from '../../core/live/pointingLocation';
 import { useLoadSampleHome } from '../demo/useLoadSampleHome';
 import { useHomeStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
-import type { SaveResult } from '../runtime/saveResult';
 import { DemoRoom } from './DemoRoom';
 
 export function DemoLiveScreen(): ReactElement {
@@ -17,7 +15,6 @@ export function DemoLiveScreen(): ReactElement {
   const home = useHomeStore((state) => state.home);
   const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
   const loadSampleHome = useLoadSampleHome();
-  const [loadResult, setLoadResult] = useState<SaveResult>({ ok: true });
   const [roomId, setRoomId] = useState<string | null>(null);
   const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
   const location = findPointingLocation(home, { roomId, positionId: null });
@@ -39,16 +36,13 @@ export function DemoLiveScreen(): ReactElement {
   if (!location) {
     return (
       <EditorScreen title={title}>
-        {loadResult.ok ? null : (
-          <Notice tone="error" message={t(`common.saveErrors.${loadResult.errorCode}`)} />
-        )}
         <EmptyState
           icon="watch-outline"
           title={t('live.demo.noRooms.title')}
           message={t('live.demo.noRooms.message')}
           action={{
             label: t('live.demo.noRooms.action'),
-            onPress: () => setLoadResult(loadSampleHome()),
+            onPress: loadSampleHome,
           }}
         />
       </EditorScreen>

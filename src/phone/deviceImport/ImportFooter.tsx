@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CARD_CLASS_NAME } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { useHaptics } from '../../components/useHaptics';
 import type { IndexedEntity } from '../../core/hub/entityIndex';
 import { importEntities } from '../../core/hub/importEntities';
+import { SaveErrorNotice } from '../common/SaveErrorNotice';
 import { useHomeStore, usePhoneRuntime, useSettingsStore } from '../runtime/PhoneRuntimeContext';
 import type { SaveErrorCode } from '../runtime/saveResult';
 
@@ -48,7 +48,7 @@ export function ImportFooter({
 
   return (
     <>
-      {errorCode && <Notice tone="error" message={t(`common.saveErrors.${errorCode}`)} />}
+      {errorCode && <SaveErrorNotice errorCode={errorCode} />}
       {roomId === null && areaNames.length > 0 && (
         <Switch
           label={t('deviceImport.createRooms')}

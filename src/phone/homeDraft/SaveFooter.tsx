@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { SaveErrorNotice } from '../common/SaveErrorNotice';
 import type { SaveErrorCode } from '../runtime/saveResult';
 
 interface SaveFooterProps {
@@ -21,9 +22,9 @@ export function SaveFooter({
   return (
     <>
       {invalidFieldLabel ? (
-        <Notice tone="error" message={t('rooms.invalidField', { field: invalidFieldLabel })} />
+        <Notice tone="error" message={t('common.invalidField', { field: invalidFieldLabel })} />
       ) : null}
-      {saveErrorCode && <Notice tone="error" message={t(`common.saveErrors.${saveErrorCode}`)} />}
+      {saveErrorCode && <SaveErrorNotice errorCode={saveErrorCode} />}
       <Button label={t('common.save')} size="large" onPress={onSave} />
     </>
   );

@@ -44,9 +44,9 @@ export function useDraftNavigation(draft: HomeDraft, saveChanges: () => boolean)
       {discardDialog}
       <ConfirmDialog
         isOpen={pendingHref !== null}
-        title={t('rooms.saveFirst.title')}
-        message={t('rooms.saveFirst.message')}
-        confirmLabel={t('rooms.saveFirst.confirm')}
+        title={t('common.saveFirst.title')}
+        message={t('common.saveFirst.message')}
+        confirmLabel={t('common.saveFirst.confirm')}
         onConfirm={saveAndContinue}
         onCancel={() => setPendingHref(null)}
       />

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Sheet } from '../../components/Sheet';
 import { getTriggerActionId } from '../../core/actions/actionCatalog';
 import type { CatalogAction } from '../../core/actions/catalog/catalogAction';
@@ -12,6 +11,7 @@ import type { Device } from '../../core/model/device';
 import type { Home } from '../../core/model/home';
 import { findMapping } from '../../core/model/homeQueries';
 import type { Trigger } from '../../core/model/trigger';
+import { DiscardChangesDialog } from '../common/DiscardChangesDialog';
 import { useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
 import type { SaveErrorCode } from '../runtime/saveResult';
 import { ActionControls } from './ActionControls';
@@ -107,13 +107,8 @@ export function ActionSheet({
           )}
         </>
       )}
-      <ConfirmDialog
+      <DiscardChangesDialog
         isOpen={isDiscardDialogOpen}
-        title={t('shell.unsavedChanges.title')}
-        message={t('shell.unsavedChanges.message')}
-        confirmLabel={t('shell.unsavedChanges.discard')}
-        cancelLabel={t('shell.unsavedChanges.keepEditing')}
-        isDestructive
         onConfirm={onClose}
         onCancel={() => setIsDiscardDialogOpen(false)}
       />

@@ -4,10 +4,10 @@ import { Keyboard, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CARD_CLASS_NAME } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import type { ServiceAction } from '../../core/model/actionMapping';
 import type { Device } from '../../core/model/device';
 import type { Trigger } from '../../core/model/trigger';
+import { SaveErrorNotice } from '../common/SaveErrorNotice';
 import type { SaveErrorCode } from '../runtime/saveResult';
 import { TestResult } from './TestResult';
 import type { ActionForm } from './useActionForm';
@@ -44,7 +44,7 @@ export function ActionSheetFooter({
   return (
     <>
       {outcome && <TestResult outcome={outcome} className={CARD_CLASS_NAME} />}
-      {saveErrorCode && <Notice tone="error" message={t(`common.saveErrors.${saveErrorCode}`)} />}
+      {saveErrorCode && <SaveErrorNotice errorCode={saveErrorCode} />}
       <View className="flex-row gap-2">
         <Button
           label={t('common.test')}

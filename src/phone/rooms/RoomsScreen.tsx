@@ -90,10 +90,9 @@ function EmptyRooms(): ReactElement {
   const { t } = useTranslation();
   const isDemo = useSettingsStore((state) => state.settings.demoMode);
   const loadSampleHome = useLoadSampleHome();
-  const runWrite = useRetryableWrite();
   const sampleHomeAction = {
     label: t('rooms.empty.loadSampleHome'),
-    onPress: () => runWrite(loadSampleHome),
+    onPress: loadSampleHome,
   };
 
   return (
