@@ -24,3 +24,19 @@ export function findMapping(
     (mapping) => mapping.deviceId === deviceId && mapping.trigger === trigger,
   );
 }
+
+export interface RecordCounts {
+  roomCount: number;
+  deviceCount: number;
+  mappingCount: number;
+  profileCount: number;
+}
+
+export function countRecords({ rooms, devices, mappings, profiles }: Home): RecordCounts {
+  return {
+    roomCount: rooms.length,
+    deviceCount: devices.length,
+    mappingCount: mappings.length,
+    profileCount: profiles.length,
+  };
+}

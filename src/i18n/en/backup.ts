@@ -1,15 +1,5 @@
 export const backup = {
   title: 'Backup and restore',
-  counts: {
-    rooms_one: 'Room',
-    rooms_other: 'Rooms',
-    devices_one: 'Device',
-    devices_other: 'Devices',
-    mappings_one: 'Action',
-    mappings_other: 'Actions',
-    profiles_one: 'Trained gesture',
-    profiles_other: 'Trained gestures',
-  },
   save: {
     heading: 'On this phone',
     description:

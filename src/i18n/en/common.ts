@@ -32,6 +32,16 @@ export const common = {
     invalid: 'Enter a number from {{min}} to {{max}}.',
     apply: 'Set',
   },
+  recordCounts: {
+    roomCount_one: 'Room',
+    roomCount_other: 'Rooms',
+    deviceCount_one: 'Device',
+    deviceCount_other: 'Devices',
+    mappingCount_one: 'Action',
+    mappingCount_other: 'Actions',
+    profileCount_one: 'Trained gesture',
+    profileCount_other: 'Trained gestures',
+  },
   saveErrors: {
     too_many_rooms: 'Tino can’t hold any more rooms. Delete one first.',
     too_many_devices: 'Tino can’t hold that many devices. Delete some first.',

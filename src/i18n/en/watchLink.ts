@@ -56,17 +56,7 @@ export const watchLink = {
     },
     open: { title: 'Open Tino on the watch', caption: 'Your rooms arrive by themselves.' },
   },
-  contents: {
-    title: 'On the watch',
-    roomCount_one: 'Room',
-    roomCount_other: 'Rooms',
-    deviceCount_one: 'Device',
-    deviceCount_other: 'Devices',
-    mappingCount_one: 'Action',
-    mappingCount_other: 'Actions',
-    profileCount_one: 'Trained gesture',
-    profileCount_other: 'Trained gestures',
-  },
+  contentsTitle: 'On the watch',
   details: {
     lastSync: 'Last sync',
     route: 'Route to the hub',

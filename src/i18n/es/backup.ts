@@ -2,16 +2,6 @@ import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
   title: 'Copia de seguridad',
-  counts: {
-    rooms_one: 'Habitación',
-    rooms_other: 'Habitaciones',
-    devices_one: 'Dispositivo',
-    devices_other: 'Dispositivos',
-    mappings_one: 'Acción',
-    mappings_other: 'Acciones',
-    profiles_one: 'Gesto entrenado',
-    profiles_other: 'Gestos entrenados',
-  },
   save: {
     heading: 'En este teléfono',
     description:

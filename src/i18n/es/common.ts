@@ -34,6 +34,16 @@ export const common: typeof english = {
     invalid: 'Escribe un número entre {{min}} y {{max}}.',
     apply: 'Aplicar',
   },
+  recordCounts: {
+    roomCount_one: 'Habitación',
+    roomCount_other: 'Habitaciones',
+    deviceCount_one: 'Dispositivo',
+    deviceCount_other: 'Dispositivos',
+    mappingCount_one: 'Acción',
+    mappingCount_other: 'Acciones',
+    profileCount_one: 'Gesto entrenado',
+    profileCount_other: 'Gestos entrenados',
+  },
   saveErrors: {
     too_many_rooms: 'Tino no admite más habitaciones. Elimina alguna primero.',
     too_many_devices: 'Tino no admite tantos dispositivos. Elimina algunos primero.',

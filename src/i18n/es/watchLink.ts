@@ -64,17 +64,7 @@ export const watchLink: typeof english = {
     },
     open: { title: 'Abre Tino en el reloj', caption: 'Tus habitaciones llegarán solas.' },
   },
-  contents: {
-    title: 'En el reloj',
-    roomCount_one: 'Habitación',
-    roomCount_other: 'Habitaciones',
-    deviceCount_one: 'Dispositivo',
-    deviceCount_other: 'Dispositivos',
-    mappingCount_one: 'Acción',
-    mappingCount_other: 'Acciones',
-    profileCount_one: 'Gesto entrenado',
-    profileCount_other: 'Gestos entrenados',
-  },
+  contentsTitle: 'En el reloj',
   details: {
     lastSync: 'Última sincronización',
     route: 'Conexión al hub',

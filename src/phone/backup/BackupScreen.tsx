@@ -7,9 +7,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { countRecords } from '../../core/model/homeQueries';
+import { RecordCountGrid } from '../common/RecordCountGrid';
 import { resetToRooms } from '../common/resetToRooms';
 import { useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
-import { HomeCounts } from './HomeCounts';
 import { RestoreFailureNotice } from './RestoreFailureNotice';
 import { RestoreSheet } from './RestoreSheet';
 import { shareBackup } from './shareBackup';
@@ -43,7 +44,7 @@ export function BackupScreen(): ReactElement {
           title={t('backup.restore.doneTitle')}
           message={t('backup.restore.doneMessage')}
         />
-        <HomeCounts home={home} />
+        <RecordCountGrid counts={countRecords(home)} />
       </EditorScreen>
     );
   }
@@ -60,7 +61,7 @@ export function BackupScreen(): ReactElement {
       {hasRecords ? (
         <>
           <SectionHeader title={t('backup.save.heading')} />
-          <HomeCounts home={home} />
+          <RecordCountGrid counts={countRecords(home)} />
           <Text variant="label" tone="muted" className="py-1">
             {t('backup.save.description')}
           </Text>

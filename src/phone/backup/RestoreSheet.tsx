@@ -5,10 +5,11 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import type { Backup } from '../../core/backup/backup';
+import { countRecords } from '../../core/model/homeQueries';
 import { useFormatters } from '../../i18n/useFormatters';
+import { RecordCountGrid } from '../common/RecordCountGrid';
 import { useSettingsStore } from '../runtime/PhoneRuntimeContext';
 import { BackupRoomList } from './BackupRoomList';
-import { HomeCounts } from './HomeCounts';
 
 interface RestoreSheetProps {
   backup: Backup;
@@ -49,7 +50,7 @@ export function RestoreSheet({
       {backup.demoMode !== isDemoMode && (
         <Notice message={t(isDemoMode ? 'backup.preview.intoDemo' : 'backup.preview.fromDemo')} />
       )}
-      <HomeCounts home={home} />
+      <RecordCountGrid counts={countRecords(home)} />
       <BackupRoomList home={home} />
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { PendingWipeNotice } from '../common/PendingWipeNotice';
 import { useSyncStore } from '../runtime/PhoneRuntimeContext';
@@ -14,7 +15,7 @@ import { InstallSteps } from './InstallSteps';
 import { LinkIllustration } from './LinkIllustration';
 import { LINK_STATUS_STYLES } from './linkStatus';
 import { useLinkStatus } from './useLinkStatus';
-import { WatchContents } from './WatchContents';
+import { RecordCountGrid } from './RecordCountGrid';
 import { WatchDetails } from './WatchDetails';
 import { WatchNotices } from './WatchNotices';
 
@@ -71,7 +72,8 @@ export function WatchLinkScreen(): ReactElement {
             lastSyncAt={lastSyncAt}
             isRouteKnown={status !== 'out_of_reach' && status !== 'needs_hub'}
           />
-          <WatchContents report={report} />
+          <SectionHeader title={t('watchLink.contentsTitle')} />
+          <RecordCountGrid counts={report} />
         </>
       )}
     </EditorScreen>
