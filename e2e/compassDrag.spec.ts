@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getPoint, type Point } from '../src/phone/compass/compassGeometry';
+import { getPoint, type Point } from '../src/components/polarGeometry';
 import { createHomeWithDevices } from '../test/fixtures/createHomeWithDevices';
 import { ROOM_ID } from '../test/fixtures/factories';
 import type { SimulatorDriver } from './support/simulatorDriver';

@@ -1,11 +1,10 @@
 import { useMemo, useRef } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
+import { hasCrossedHapticStep } from './hasCrossedHapticStep';
 import { constrainToRange, type SliderRange } from './sliderRange';
 import { useHaptics } from './useHaptics';
 import { useStableCallback } from './useStableCallback';
-
-const STEPS_PER_HAPTIC = 5;
 
 interface SliderGestureOptions {
   testId: string;
@@ -36,10 +35,7 @@ export function useSliderGesture({
     const nextValue = constrainToRange(startValueRef.current + valueOffset, range);
     if (nextValue === value) return;
 
-    const hapticInterval = range.step * STEPS_PER_HAPTIC;
-    if (Math.floor(nextValue / hapticInterval) !== Math.floor(value / hapticInterval)) {
-      playHaptic('drag_step');
-    }
+    if (hasCrossedHapticStep(value, nextValue, range.step)) playHaptic('drag_step');
     onChange(nextValue);
   });
 

@@ -1,4 +1,4 @@
-import { DEGREES_PER_RADIAN } from '../../core/pointing/angles';
+import { getPoint } from '../polarGeometry';
 
 /** A round face is drawn in a square of this many units, and scaled to its size on screen. */
 export const FACE_UNITS = 200;
@@ -6,10 +6,8 @@ export const FACE_CENTER = FACE_UNITS / 2;
 const RIM_RADIUS = 94;
 
 function formatRimPoint(angleDeg: number): string {
-  const angleRad = angleDeg / DEGREES_PER_RADIAN;
-  const x = FACE_CENTER + RIM_RADIUS * Math.sin(angleRad);
-  const y = FACE_CENTER - RIM_RADIUS * Math.cos(angleRad);
-  return `${x.toFixed(2)} ${y.toFixed(2)}`;
+  const { x, y } = getPoint(angleDeg, RIM_RADIUS);
+  return `${(FACE_CENTER + x).toFixed(2)} ${(FACE_CENTER + y).toFixed(2)}`;
 }
 
 /** Returns SVG path data for an arc of the rim. Angles are clockwise from 12 o'clock. */

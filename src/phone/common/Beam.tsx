@@ -1,8 +1,8 @@
 import { useId, type ReactElement } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { createArcPath, createSectorPath } from '../../components/polarGeometry';
 import { useTheme } from '../../theme/ThemeProvider';
-import { createArcPath, createSectorPath } from '../compass/compassGeometry';
 
 interface BeamProps {
   headingDeg: number;

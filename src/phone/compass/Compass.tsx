@@ -5,7 +5,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Device } from '../../core/model/device';
 import { CompassCanvas } from './CompassCanvas';
-import { getCompassLayout } from './compassGeometry';
+import { getCompassLayout } from './compassLayout';
 import { CompassLetters } from './CompassLetters';
 import { CompassNodes, type CompassEditingProps } from './CompassNodes';
 import { CompassReadout } from './CompassReadout';

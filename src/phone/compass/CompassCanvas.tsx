@@ -2,11 +2,12 @@ import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { createTicksPath } from '../../components/polarGeometry';
 import type { Device } from '../../core/model/device';
 import { hasDirection } from '../../core/model/zone';
 import { DEGREES_PER_RADIAN } from '../../core/pointing/angles';
 import { useTheme } from '../../theme/ThemeProvider';
-import { createTicksPath, type CompassLayout } from './compassGeometry';
+import type { CompassLayout } from './compassLayout';
 import { HeadingBeam } from './HeadingBeam';
 import { OverlapHatching } from './OverlapHatching';
 import type { ZoneDrag } from './zoneDrag';

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { PolarView } from '../../components/PolarView';
 import type { Device } from '../../core/model/device';
 import type { Zone } from '../../core/model/zone';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getPoint, type CompassLayout } from './compassGeometry';
+import type { CompassLayout } from './compassLayout';
 import type { ZoneDrag } from './zoneDrag';
 import { ZoneHandle } from './ZoneHandle';
 import { ZoneNumber } from './ZoneNumber';
@@ -42,12 +43,10 @@ export function CompassNodes({
     const zoneNumber = <ZoneNumber device={device} index={index} />;
     if (device.isOverhead) {
       const headingDeg = (360 * overheadDevices.indexOf(device)) / overheadDevices.length;
-      const { x, y } = getPoint(headingDeg, layout.innerRadius);
-      const transform = [{ translateX: x }, { translateY: y }];
       return (
-        <View key={device.id} className="absolute" style={{ transform }}>
+        <PolarView key={device.id} headingDeg={headingDeg} radius={layout.innerRadius}>
           {zoneNumber}
-        </View>
+        </PolarView>
       );
     }
     if (device.bearingDeg === null) return null;

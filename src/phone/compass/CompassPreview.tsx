@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { createArcPath, createSectorPath } from '../../components/polarGeometry';
 import { getZoneArc } from '../../core/home/zoneOverlaps';
 import type { Device } from '../../core/model/device';
 import { useTheme } from '../../theme/ThemeProvider';
-import { createArcPath, createSectorPath } from './compassGeometry';
 
 const SIZE = 64;
 const ZONE_RADIUS = 27;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { DEGREES_PER_RADIAN } from '../../core/pointing/angles';
-import type { CompassLayout } from './compassGeometry';
+import type { CompassLayout } from './compassLayout';
 
 interface HeadingBeamProps {
   /** Null hides the beam. */

@@ -2,11 +2,12 @@ import { LinearGradient, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
+import { createSectorPath, EMPTY_PATH } from '../../components/polarGeometry';
 import { getOverlapArc } from '../../core/home/zoneOverlaps';
 import type { Device } from '../../core/model/device';
 import type { Zone } from '../../core/model/zone';
 import { applyOpacity } from '../../theme/applyOpacity';
-import { createSectorPath, EMPTY_PATH, type CompassLayout } from './compassGeometry';
+import type { CompassLayout } from './compassLayout';
 import { getDisplayedZone, type ZoneDrag } from './zoneDrag';
 
 /** One diagonal stripe of the repeating gradient. */

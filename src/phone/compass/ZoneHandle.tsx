@@ -8,17 +8,17 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { hasCrossedHapticStep } from '../../components/hasCrossedHapticStep';
 import { useHaptics } from '../../components/useHaptics';
 import { useStableCallback } from '../../components/useStableCallback';
 import type { Device } from '../../core/model/device';
 import type { Zone } from '../../core/model/zone';
-import type { CompassLayout } from './compassGeometry';
+import type { CompassLayout } from './compassLayout';
 import {
   getDisplayedZone,
   getDraggedZone,
   getHandlePoint,
   getHandleValueDeg,
-  hasCrossedHapticStep,
   type DragHandle,
   type ZoneDrag,
 } from './zoneDrag';

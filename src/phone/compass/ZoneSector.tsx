@@ -2,9 +2,10 @@ import { Circle, DashPathEffect, Group, Path } from '@shopify/react-native-skia'
 import type { ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
+import { createArcPath, createSectorPath, EMPTY_PATH } from '../../components/polarGeometry';
 import { getZoneArc } from '../../core/home/zoneOverlaps';
 import type { Device } from '../../core/model/device';
-import { createArcPath, createSectorPath, EMPTY_PATH, type CompassLayout } from './compassGeometry';
+import type { CompassLayout } from './compassLayout';
 import { getDisplayedZone, type ZoneDrag } from './zoneDrag';
 
 const SELECTED_FILL_OPACITY = 0.26;

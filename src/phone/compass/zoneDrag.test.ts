@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { getPoint } from '../../components/polarGeometry';
 import { DEFAULT_ZONE, zoneSchema, type Zone } from '../../core/model/zone';
-import { getCompassLayout, getPoint } from './compassGeometry';
-import { getDraggedZone, getHandlePoint, hasCrossedHapticStep, type DragHandle } from './zoneDrag';
+import { getCompassLayout } from './compassLayout';
+import { getDraggedZone, getHandlePoint, type DragHandle } from './zoneDrag';
 
 const layout = getCompassLayout(320);
 const zoneArbitrary = fc
@@ -55,15 +56,5 @@ describe('getDraggedZone', () => {
           zoneSchema.safeParse(getDraggedZone(zone, handle, translation, layout)).success,
       ),
     );
-  });
-});
-
-describe('hasCrossedHapticStep', () => {
-  it.each([
-    [61, 64, false],
-    [64, 65, true],
-    [359, 0, true],
-  ])('returns from %d to %d: %s', (previousDeg, nextDeg, expected) => {
-    expect(hasCrossedHapticStep(previousDeg, nextDeg)).toBe(expected);
   });
 });

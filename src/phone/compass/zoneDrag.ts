@@ -1,8 +1,9 @@
+import { getHeadingDeg, getPoint, type Point } from '../../components/polarGeometry';
 import { clamp } from '../../core/clamp';
 import type { Device } from '../../core/model/device';
 import { MAX_ZONE_WIDTH_DEG, MIN_ZONE_WIDTH_DEG, type Zone } from '../../core/model/zone';
 import { getAngularDistanceDeg, roundBearingDeg } from '../../core/pointing/angles';
-import { getHeadingDeg, getPoint, type CompassLayout, type Point } from './compassGeometry';
+import type { CompassLayout } from './compassLayout';
 
 /** The node sets bearingDeg. Either edge sets zoneWidthDeg, symmetrically about the bearing. */
 export type DragHandle = 'node' | 'start_edge' | 'end_edge';
@@ -13,8 +14,6 @@ export interface ZoneDrag {
   handle: DragHandle;
   zone: Zone;
 }
-
-const HAPTIC_INTERVAL_DEG = 5;
 
 export function getDisplayedZone(device: Device, drag: ZoneDrag | null): Zone {
   'worklet';
@@ -49,11 +48,4 @@ export function getDraggedZone(
 export function getHandleValueDeg(zone: Zone, handle: DragHandle): number {
   'worklet';
   return handle === 'node' ? (zone.bearingDeg ?? 0) : zone.zoneWidthDeg;
-}
-
-export function hasCrossedHapticStep(previousDeg: number, nextDeg: number): boolean {
-  'worklet';
-  return (
-    Math.floor(previousDeg / HAPTIC_INTERVAL_DEG) !== Math.floor(nextDeg / HAPTIC_INTERVAL_DEG)
-  );
 }

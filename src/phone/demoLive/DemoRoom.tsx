@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,7 @@ import { LiveFace } from '../../components/live/LiveFace';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { PointingLocation } from '../../core/live/pointingLocation';
 import { hasDirection } from '../../core/model/zone';
 import { ThemeProvider } from '../../theme/ThemeProvider';
@@ -20,7 +21,6 @@ import { useDemoAim } from './useDemoAim';
 
 const LARGE_FACE_SIZE = 227;
 const SMALL_FACE_SIZE = 192;
-const MIN_LARGE_FACE_WINDOW_HEIGHT = 720;
 
 interface DemoRoomProps {
   location: PointingLocation;
@@ -34,7 +34,7 @@ export function DemoRoom({
 }: DemoRoomProps): ReactElement {
   const { t } = useTranslation();
   const runtime = usePhoneRuntime();
-  const isTallWindow = useWindowDimensions().height >= MIN_LARGE_FACE_WINDOW_HEIGHT;
+  const faceSize = useIsShortWindow() ? SMALL_FACE_SIZE : LARGE_FACE_SIZE;
   const profiles = useHomeStore((state) => state.home.profiles);
   const [session] = useState(() => createDemoLiveSession(runtime));
   const engagedDeviceId = useStore(session.store, (state) => state.engagedDeviceId);
@@ -51,7 +51,7 @@ export function DemoRoom({
             <ThemeProvider scheme="watch" className="">
               <View className="bg-background p-0.5">
                 <LiveFace
-                  size={isTallWindow ? LARGE_FACE_SIZE : SMALL_FACE_SIZE}
+                  size={faceSize}
                   store={session.store}
                   scene={{ devices, profiles, sensorAvailability: 'all', needsToken: false }}
                   headingDeg={headingDeg}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const MIN_BAR_HEIGHT = 6;
-const SHORT_WINDOW_HEIGHT = 720;
 /** Keeps a limit line at the largest value inside the chart. */
 const HEADROOM_RATIO = 1.08;
 
@@ -26,8 +26,7 @@ interface BarChartProps {
 /** One bar per training sample. */
 export function BarChart({ groups, limits = [] }: BarChartProps): ReactElement {
   const { colors } = useTheme();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const height = isShortWindow ? 84 : 160;
+  const height = useIsShortWindow() ? 84 : 160;
   const allValues = groups.flatMap((group) => group.values.map((value) => value ?? 0));
   const scale = height / (HEADROOM_RATIO * Math.max(1, ...allValues, ...limits));
   const limitOffsets = limits.map((limit) => height - limit * scale);

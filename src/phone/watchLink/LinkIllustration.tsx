@@ -3,10 +3,10 @@ import { ActivityIndicator, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
 import { Icon } from '../../components/Icon';
+import { createArcPath, createSectorPath } from '../../components/polarGeometry';
 import { getTintStyle } from '../../theme/getTintStyle';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PALETTES, ZONE_COLORS } from '../../theme/tokens';
-import { createArcPath, createSectorPath } from '../compass/compassGeometry';
 import { LINK_STATUS_STYLES, type LinkStatus } from './linkStatus';
 
 const WIDTH = 290;

@@ -9,10 +9,11 @@ import Animated, {
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { Icon } from '../../components/Icon';
+import { createArcPath } from '../../components/polarGeometry';
+import { PolarView } from '../../components/PolarView';
 import { LONG_TIMING } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Beam } from '../common/Beam';
-import { createArcPath, getPoint } from '../compass/compassGeometry';
 
 // Lengths are in scene units, measured from the dot. The scene is scaled to the available space.
 const SCENE_RADIUS = 356;
@@ -151,20 +152,5 @@ function CenteredSvg({ radius, children }: { radius: number; children: ReactNode
     <Svg width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
       {children}
     </Svg>
-  );
-}
-
-interface PolarViewProps {
-  headingDeg: number;
-  radius: number;
-  children: ReactNode;
-}
-
-function PolarView({ headingDeg, radius, children }: PolarViewProps): ReactElement {
-  const { x, y } = getPoint(headingDeg, radius);
-  return (
-    <View className="absolute" style={{ transform: [{ translateX: x }, { translateY: y }] }}>
-      {children}
-    </View>
   );
 }

@@ -1,7 +1,7 @@
-import type { Arc } from '../../core/home/zoneOverlaps';
-import { DEGREES_PER_RADIAN, normalizeHeadingDeg } from '../../core/pointing/angles';
+import type { Arc } from '../core/home/zoneOverlaps';
+import { DEGREES_PER_RADIAN, normalizeHeadingDeg } from '../core/pointing/angles';
 
-// Coordinates are in dp from the center of the compass, with north at the top. Paths are SVG path
+// Coordinates are relative to the center of a circle, with heading 0 at the top. Paths are SVG path
 // data, which both Skia and react-native-svg draw.
 
 export interface Point {
@@ -9,26 +9,7 @@ export interface Point {
   y: number;
 }
 
-export interface CompassLayout {
-  size: number;
-  /** The circle around the readout. Overhead zones are drawn on it. */
-  innerRadius: number;
-  nodeRadius: number;
-  outerRadius: number;
-}
-
-/** The space outside outerRadius, for ticks and compass letters. */
-const RIM_MARGIN = 28;
-/** Below this size a node no longer fits between innerRadius and outerRadius. */
-const MIN_SIZE = 200;
-
 export const EMPTY_PATH = 'M0 0';
-
-export function getCompassLayout(availableSize: number): CompassLayout {
-  const size = Math.max(availableSize, MIN_SIZE);
-  const outerRadius = size / 2 - RIM_MARGIN;
-  return { size, innerRadius: outerRadius * 0.3, nodeRadius: outerRadius * 0.66, outerRadius };
-}
 
 export function getPoint(headingDeg: number, radius: number): Point {
   'worklet';
