@@ -1,4 +1,3 @@
-// The demo entities of Home Assistant 2027.1.0, reduced to the attributes that Tino reads.
 import { parseEntity } from '../../src/core/hub/parseEntities';
 import { createEntity } from '../../test/fixtures/factories';
 import {
@@ -11,6 +10,7 @@ import { describeHubContract } from '../../test/hubContract/hubContract';
 import { assertDemoHub } from '../../test/hubContract/requireDemoHub';
 import { startFakeHub } from './startFakeHub';
 
+// demoStates holds the demo entities of Home Assistant 2027.1.0, with the attributes that Tino reads.
 describeHubContract(async (temperatureUnit) => {
   const { baseUrl, token, close } = await startFakeHub({
     temperatureUnit,

@@ -1,7 +1,6 @@
 import { systemClock, type Clock } from '../../src/core/clock';
 
 export interface PausableClock extends Clock {
-  isPaused(): boolean;
   setPaused(isPaused: boolean): void;
 }
 
@@ -30,7 +29,6 @@ export function createPausableClock(): PausableClock {
 
   return {
     getTimeMs,
-    isPaused: () => pausedTimeMs !== null,
     setPaused(isPaused) {
       const timeMs = getTimeMs();
       pausedTimeMs = isPaused ? timeMs : null;

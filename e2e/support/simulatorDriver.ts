@@ -11,7 +11,7 @@ const APP_START_TIMEOUT_MS = 120_000;
 /** Covers the pointing dwell, the steady pose and the untrained double-snap window. */
 const HOLD_MS = 700;
 
-export interface OpenOptions extends AppSeed {
+interface OpenOptions extends AppSeed {
   /** The phone route to open on top of the start screen. */
   route?: string;
   controls?: Partial<Controls>;

@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { startFakeHub, type FakeHubOptions } from '../../dev/fakeHub/startFakeHub';
+import { startFakeHub } from '../../dev/fakeHub/startFakeHub';
 import { SIMULATOR_PORT } from '../../dev/simulatorPort';
 import { createSimulatorDriver, type SimulatorDriver } from './simulatorDriver';
 
@@ -20,10 +20,9 @@ function preventClippedScrolling() {
 }
 
 /** Gives each test its own fake hub, and fails the test on an uncaught error in either app. */
-export const test = baseTest.extend<{ hubOptions: FakeHubOptions; simulator: SimulatorDriver }>({
-  hubOptions: [{}, { option: true }],
-  async simulator({ page, hubOptions }, runTest) {
-    const hub = await startFakeHub(hubOptions);
+export const test = baseTest.extend<{ simulator: SimulatorDriver }>({
+  async simulator({ page }, runTest) {
+    const hub = await startFakeHub();
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     // Metro's sockets would reload the apps when a source file is saved during the test.

@@ -8,8 +8,7 @@ interface CheckboxProps {
   /** The accessible name. */
   label: string;
   accessibilityHint?: string;
-  /** `mixed` marks a partly selected group; pressing it reports true. */
-  isChecked: boolean | 'mixed';
+  isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   isDisabled?: boolean;
   className?: string;
@@ -31,7 +30,7 @@ export function Checkbox({
 
   function handlePress(): void {
     playHaptic('selection');
-    onChange(isChecked !== true);
+    onChange(!isChecked);
   }
 
   return (
@@ -48,9 +47,7 @@ export function Checkbox({
         collapsable={false}
         className={`h-[22px] w-[22px] items-center justify-center rounded-sm border-[1.5px] ${boxClassName} ${isDisabled ? 'opacity-disabled' : ''}`}
       >
-        {isChecked && (
-          <Icon name={isChecked === 'mixed' ? 'remove' : 'checkmark'} size={16} tone="onPrimary" />
-        )}
+        {isChecked && <Icon name="checkmark" size={16} tone="onPrimary" />}
       </View>
       {children}
     </Pressable>

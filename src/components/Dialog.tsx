@@ -16,8 +16,6 @@ export interface DialogProps {
   /** Defaults to "Cancel". */
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** Shows a spinner in the confirm button. */
-  isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -29,7 +27,6 @@ export function Dialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
-  isLoading,
   onConfirm,
   onCancel,
   children,
@@ -70,7 +67,6 @@ export function Dialog({
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'destructive' : 'primary'}
-              isLoading={isLoading}
               onPress={onConfirm}
               className="max-w-full grow"
             />

@@ -12,7 +12,7 @@ const AnimatedFlashList = Animated.createAnimatedComponent(FlashList) as typeof 
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'ListFooterComponent'
+  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'ListFooterComponent'
 >;
 
 interface LargeTitleListScreenProps<Item> extends LargeTitleProps, ListProps<Item> {

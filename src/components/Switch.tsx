@@ -11,7 +11,6 @@ const THUMB_TRAVEL = 18;
 export interface SwitchStateProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
 interface SwitchProps extends SwitchStateProps {
@@ -30,7 +29,6 @@ export function Switch({
   accessibilityHint,
   isOn,
   onChange,
-  isDisabled = false,
   color,
   className = '',
   children,
@@ -52,14 +50,12 @@ export function Switch({
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={accessibilityHint}
-      disabled={isDisabled}
       onPress={handlePress}
       className={`min-h-12 min-w-12 flex-row items-center gap-3 active:opacity-pressed ${className}`}
     >
       {children}
       <View
-        collapsable={false}
-        className={`w-11 items-start rounded-full p-[3px] ${isDisabled ? 'opacity-disabled' : ''}`}
+        className="w-11 items-start rounded-full p-[3px]"
         style={{ backgroundColor: isOn ? (color ?? colors.primary) : colors.outlineStrong }}
       >
         <Animated.View style={thumbStyle}>

@@ -8,7 +8,6 @@ import { Switch, type SwitchStateProps } from './Switch';
 export function SwitchRow({
   isOn,
   onChange,
-  isDisabled,
   ...contentProps
 }: RowContentProps & SwitchStateProps): ReactElement {
   return (
@@ -17,7 +16,6 @@ export function SwitchRow({
       accessibilityHint={contentProps.caption}
       isOn={isOn}
       onChange={onChange}
-      isDisabled={isDisabled}
       className={`${CARD_CLASS_NAME} px-3.5 py-3`}
     >
       <RowContent {...contentProps} />

@@ -27,9 +27,9 @@ describe('Button', () => {
 });
 
 describe('Checkbox', () => {
-  it('becomes checked from the mixed state', () => {
+  it('reports a press on an unchecked box as checked', () => {
     const onChange = jest.fn();
-    renderComponent(<Checkbox label="Kitchen" isChecked="mixed" onChange={onChange} />);
+    renderComponent(<Checkbox label="Kitchen" isChecked={false} onChange={onChange} />);
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Kitchen' }));
 

@@ -1,6 +1,6 @@
 import type { CancelTimer, Clock } from './clock';
 
-export interface RestartableTimer {
+interface RestartableTimer {
   /** Replaces the pending callback, if any. */
   start(callback: () => void, delayMs: number): void;
   cancel(): void;

@@ -1,4 +1,4 @@
-export type EnqueueTask = <Value>(runTask: () => Promise<Value>) => Promise<Value>;
+type EnqueueTask = <Value>(runTask: () => Promise<Value>) => Promise<Value>;
 
 /** Returns a function that starts each task after the previous one has settled. */
 export function createTaskQueue(): EnqueueTask {

@@ -6,7 +6,7 @@ const FAKE_PHONE_NAME = 'Pixel 9';
 
 export type LinkSide = 'phone' | 'watch';
 
-export interface LinkFaults {
+interface LinkFaults {
   clock: Clock;
   /** Returns one delay per delivery: [] loses payload, and [0, 900] delivers it twice. */
   getDeliveryDelaysMs(payload: string, sender: LinkSide): number[];

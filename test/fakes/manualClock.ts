@@ -9,8 +9,6 @@ export interface ManualClock extends Clock {
   /** Runs the timers that fall due within durationMs, settling promises after each. */
   advanceTime(durationMs: number): Promise<void>;
   getTimerCount(): number;
-  /** Returns a second device's clock: the same timers, with a wall time shifted by offsetMs. */
-  createOffsetClock(offsetMs: number): Clock;
 }
 
 function settlePromises(): Promise<void> {
@@ -37,7 +35,6 @@ export function createManualClock(startTimeMs = Date.UTC(2027, 0, 8, 12)): Manua
     getTimeMs: () => timeMs,
     startTimer,
     getTimerCount: () => timers.size,
-    createOffsetClock: (offsetMs) => ({ getTimeMs: () => timeMs + offsetMs, startTimer }),
     async advanceTime(durationMs) {
       const endTimeMs = timeMs + durationMs;
       await settlePromises();

@@ -23,7 +23,7 @@ export const NO_VIOLATIONS = {
   unequalConfigurations: 0,
 };
 
-export type Violation = keyof typeof NO_VIOLATIONS;
+type Violation = keyof typeof NO_VIOLATIONS;
 
 function listGestureViolations(apps: LinkedRuntimes, gesture: Gesture): Violation[] {
   const { index, startTimeMs, end, isInterrupted } = gesture;

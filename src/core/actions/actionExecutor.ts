@@ -41,7 +41,7 @@ export interface ActionExecution {
   entity: HubEntity | null;
 }
 
-export interface ActionExecutor {
+interface ActionExecutor {
   /** Sends at most one POST, and none after request.deadlineMs. */
   executeAction(request: ActionRequest): Promise<ActionExecution>;
 }

@@ -12,7 +12,7 @@ interface PendingTarget {
 }
 
 /** Tracks the targets that the hub has accepted but a thermostat has not reported yet. */
-export interface PendingTargets {
+interface PendingTargets {
   /** Returns the pending target while reportedTarget is stale, and reportedTarget otherwise. */
   resolveTarget(entityId: string, reportedTarget: TargetTemperature): TargetTemperature;
   addTarget(entityId: string, previousTarget: TargetTemperature, target: TargetTemperature): void;

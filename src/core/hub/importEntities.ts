@@ -16,7 +16,7 @@ interface ImportOptions {
   isDemo: boolean;
 }
 
-export interface ImportItem {
+interface ImportItem {
   entity: HubEntity;
   /** Selects the room with this name, which is created when the home has none. */
   roomName?: string;

@@ -4,7 +4,7 @@ import type { Frame } from './frames';
 export const MAX_PARTIAL_MESSAGE_COUNT = 4;
 const MAX_COMPLETED_ID_COUNT = 500;
 
-export interface FrameAssembler {
+interface FrameAssembler {
   /** Returns the message's text when frame completes it; otherwise, and for a repeat, null. */
   addFrame(frame: Frame): string | null;
 }

@@ -23,7 +23,7 @@ const frameHeaderSchema = z
 
 export type Frame = z.infer<typeof frameHeaderSchema> & { body: string };
 
-export type ParsedPayload =
+type ParsedPayload =
   | { kind: 'frame'; frame: Frame }
   | { kind: 'other_version'; protocolVersion: number; isVersionNotice: boolean }
   | { kind: 'malformed' };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { temperatureUnitSchema } from './hubConnection';
 
 /** The language-independent parts of an entity's state that a status line shows. */
-export const entitySummarySchema = z.object({
+const entitySummarySchema = z.object({
   entityDomain: z.string(),
   state: z.string(),
   /** Brightness, volume, fan speed or cover position. */
@@ -18,7 +18,7 @@ export const entitySummarySchema = z.object({
 
 export type EntitySummary = z.infer<typeof entitySummarySchema>;
 
-export const actionMessageSchema = z.discriminatedUnion('code', [
+const actionMessageSchema = z.discriminatedUnion('code', [
   z.object({ code: z.literal('state'), summary: entitySummarySchema }),
   z.object({ code: z.literal('hub_rejected'), detail: z.string().nullable() }),
   z.object({

@@ -1,6 +1,6 @@
 import type { ActionLogEntry } from '../../core/model/actionLog';
 
-export type ActivityItem =
+type ActivityItem =
   | { type: 'day'; key: string; timestamp: string }
   | { type: 'entry'; key: string; entry: ActionLogEntry };
 

@@ -14,7 +14,7 @@ import type { PhoneServices } from '../../services/serviceTypes';
 import type { DocumentStorage, WriteResult } from '../../services/storage/documentStorage';
 import { createTokenStorage, getUnusedTokenRef } from './tokenStorage';
 
-export type ConnectResult =
+type ConnectResult =
   { ok: true } | { ok: false; errorCode: HubErrorCode | 'storage_failed'; detail?: string };
 
 export interface HubState {

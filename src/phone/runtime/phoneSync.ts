@@ -5,7 +5,7 @@ import type { LinkContext } from './linkContext';
 import { createSyncTransfer, type SyncTransfer } from './syncTransfer';
 import { refreshSnapshot } from './versionedSnapshot';
 
-export interface PhoneSync {
+interface PhoneSync {
   transferStore: SyncTransfer['statusStore'];
   syncNow(): Promise<void>;
   dispose(): void;

@@ -7,7 +7,7 @@ import { createRestartableTimer } from '../../core/restartableTimer';
 export const ACK_TIMEOUT_MS = 4_000;
 export const MAX_SYNC_ATTEMPT_COUNT = 3;
 
-export type TransferStatus = 'idle' | 'running' | 'failed';
+type TransferStatus = 'idle' | 'running' | 'failed';
 
 /** Sends the snapshot until the watch acknowledges it, at most MAX_SYNC_ATTEMPT_COUNT times. */
 export interface SyncTransfer {

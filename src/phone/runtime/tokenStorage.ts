@@ -12,7 +12,7 @@ export function getUnusedTokenRef(usedTokenRef: string | undefined): string {
   return usedTokenRef === TOKEN_REFS[0] ? TOKEN_REFS[1] : TOKEN_REFS[0];
 }
 
-export interface TokenStorage {
+interface TokenStorage {
   /** Resolves to null when the keystore has lost the token or fails. */
   readToken(tokenRef: string): Promise<string | null>;
   writeToken(tokenRef: string, token: string): Promise<WriteResult>;

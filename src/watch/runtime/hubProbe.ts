@@ -4,7 +4,7 @@ import type { WatchContext } from './watchContext';
 
 export const PROBE_INTERVAL_MS = 15_000;
 
-export interface HubProbe {
+interface HubProbe {
   /** Probes now and every PROBE_INTERVAL_MS for as long as canProbe returns true. */
   restartProbing(): void;
   /** Forgets a success older than PROBE_INTERVAL_MS, since the watch may have left that network. */

@@ -7,7 +7,7 @@ import { isTokenFor } from './tokenStore';
 import type { WatchContext } from './watchContext';
 import { getWatchState } from './watchState';
 
-export interface WatchSync {
+interface WatchSync {
   /** Asks the phone for whatever the watch lacks, and sends the unacknowledged log entries. */
   requestSync(): void;
   dispose(): void;
