@@ -40,6 +40,7 @@ export function LiveReadout({ size, scene, view }: LiveReadoutProps): ReactEleme
           <DeviceIcon
             entityId={device.entityId}
             domain={device.domain}
+            deviceClass={device.deviceClass}
             size={iconSize}
             isFilled={!hasFailed}
             color={hasFailed ? undefined : getZoneColor(device.colorIndex)}

@@ -5,7 +5,7 @@ import { getEntityDomain, type Device } from '../model/device';
 import { normalizeSearchText } from '../text/normalizeSearchText';
 
 const SECURITY_DOMAINS = ['lock', 'alarm_control_panel'];
-const ENTRANCE_COVER_CLASSES = ['door', 'gate', 'garage'];
+export const ENTRANCE_COVER_CLASSES = ['door', 'gate', 'garage'];
 const SECURING_SERVICE_PATTERN =
   /^(lock\.lock|alarm_control_panel\.alarm_arm_\w+|cover\.close_cover(_tilt)?)$/;
 

@@ -45,6 +45,7 @@ export function DemoDeviceRow({ device, isEngaged, onPress }: DemoDeviceRowProps
           <DeviceIcon
             entityId={device.entityId}
             domain={device.domain}
+            deviceClass={device.deviceClass}
             color={color}
             isFilled={isActive}
           />

@@ -55,7 +55,14 @@ export function EntityRow({ draft, device, isInvalid }: EntityRowProps): ReactEl
   return (
     <>
       <NavigationRow
-        icon={<DeviceIcon entityId={entityId} domain={device.domain} tone="primary" />}
+        icon={
+          <DeviceIcon
+            entityId={entityId}
+            domain={device.domain}
+            deviceClass={device.deviceClass}
+            tone="primary"
+          />
+        }
         title={t('devices.entity.label')}
         {...getCaptionProps()}
         onPress={() => setIsPickerOpen(true)}

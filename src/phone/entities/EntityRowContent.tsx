@@ -5,6 +5,7 @@ import { DeviceIcon } from '../../components/DeviceIcon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { summarizeEntity } from '../../core/actions/summarizeEntity';
+import { getStringAttribute } from '../../core/hub/entityAttributes';
 import type { HubEntity } from '../../core/hub/hubEntity';
 import { useActionText } from '../../i18n/useActionText';
 import type { Tone } from '../../theme/tokens';
@@ -32,7 +33,14 @@ export function EntityRowContent({ entity, areaName }: EntityRowContentProps): R
   return (
     <>
       <IconTile
-        icon={<DeviceIcon entityId={entity.entityId} tone={stateTone} isFilled={isActive} />}
+        icon={
+          <DeviceIcon
+            entityId={entity.entityId}
+            deviceClass={getStringAttribute(entity, 'device_class')}
+            tone={stateTone}
+            isFilled={isActive}
+          />
+        }
       />
       <View className="flex-1">
         <Text font="medium" numberOfLines={2}>

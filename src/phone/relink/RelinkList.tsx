@@ -69,7 +69,14 @@ function RelinkRow({
   return (
     <View className="pb-2">
       <NavigationRow
-        icon={<DeviceIcon entityId={entityId} domain={device.domain} color={color} />}
+        icon={
+          <DeviceIcon
+            entityId={entityId}
+            domain={device.domain}
+            deviceClass={device.deviceClass}
+            color={color}
+          />
+        }
         title={device.name}
         caption={entity ? `→ ${entity.entityId}` : problem}
         captionFont={entity ? 'mono' : 'regular'}

@@ -83,6 +83,7 @@ function DeviceIcons({ devices }: { devices: Device[] }): ReactElement {
           key={device.id}
           entityId={device.entityId}
           domain={device.domain}
+          deviceClass={device.deviceClass}
           size={17}
           color={device.enabled ? getZoneColor(device.colorIndex) : colors.foregroundSubtle}
         />

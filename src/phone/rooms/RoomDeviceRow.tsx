@@ -26,7 +26,7 @@ export function RoomDeviceRow({ device, roomDevices, onPress }: RoomDeviceRowPro
       {device.entityId === null ? (
         <Badge label={t('devices.status.noEntity')} tone="warning" />
       ) : (
-        <DeviceIcon entityId={device.entityId} size={18} />
+        <DeviceIcon entityId={device.entityId} deviceClass={device.deviceClass} size={18} />
       )}
       <Icon name="chevron-forward" size={18} tone="subtle" />
     </Card>

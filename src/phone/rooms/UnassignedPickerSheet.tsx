@@ -57,7 +57,14 @@ export function UnassignedPickerSheet({
             className="px-4 py-2"
           >
             <RowContent
-              icon={<DeviceIcon entityId={device.entityId} domain={device.domain} tone="primary" />}
+              icon={
+                <DeviceIcon
+                  entityId={device.entityId}
+                  domain={device.domain}
+                  deviceClass={device.deviceClass}
+                  tone="primary"
+                />
+              }
               title={device.name}
               caption={device.entityId ?? undefined}
               captionFont="mono"

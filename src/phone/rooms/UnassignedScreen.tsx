@@ -104,7 +104,14 @@ function UnassignedRow({ device, onAssign }: UnassignedRowProps): ReactElement {
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 pr-2 active:opacity-pressed"
       >
         <RowContent
-          icon={<DeviceIcon entityId={device.entityId} domain={device.domain} tone="primary" />}
+          icon={
+            <DeviceIcon
+              entityId={device.entityId}
+              domain={device.domain}
+              deviceClass={device.deviceClass}
+              tone="primary"
+            />
+          }
           title={device.name}
           caption={device.entityId ?? t('devices.status.noEntity')}
           captionFont={device.entityId === null ? 'regular' : 'mono'}

@@ -28,12 +28,27 @@ export function PermissionNoticeScreen({
   const chosenDeviceId = usePreferencesStore((state) => state.preferences.chosenDeviceId);
   const updatePreferences = usePreferencesStore((state) => state.updatePreferences);
 
-  function renderDevice({ id, name, entityId, domain, colorIndex }: Device): ReactElement {
+  function renderDevice({
+    id,
+    name,
+    entityId,
+    domain,
+    deviceClass,
+    colorIndex,
+  }: Device): ReactElement {
     const color = getZoneColor(colorIndex);
     return (
       <WatchListItem
         label={name}
-        icon={<DeviceIcon entityId={entityId} domain={domain} size={16} color={color} />}
+        icon={
+          <DeviceIcon
+            entityId={entityId}
+            domain={domain}
+            deviceClass={deviceClass}
+            size={16}
+            color={color}
+          />
+        }
         isSelected={id === chosenDeviceId}
         onPress={() => {
           updatePreferences({ chosenDeviceId: id });
