@@ -8,7 +8,7 @@ import type { Backup } from '../../core/backup/backup';
 import { countRecords } from '../../core/model/homeQueries';
 import { useFormatters } from '../../i18n/useFormatters';
 import { RecordCountGrid } from '../common/RecordCountGrid';
-import { useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useIsDemo } from '../common/useIsDemo';
 import { BackupRoomList } from './BackupRoomList';
 
 interface RestoreSheetProps {
@@ -28,7 +28,7 @@ export function RestoreSheet({
 }: RestoreSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
+  const isDemo = useIsDemo();
   const { createdAt, home } = backup;
 
   return (
@@ -47,8 +47,8 @@ export function RestoreSheet({
         </>
       }
     >
-      {backup.demoMode !== isDemoMode && (
-        <Notice message={t(isDemoMode ? 'backup.preview.intoDemo' : 'backup.preview.fromDemo')} />
+      {backup.demoMode !== isDemo && (
+        <Notice message={t(isDemo ? 'backup.preview.intoDemo' : 'backup.preview.fromDemo')} />
       )}
       <RecordCountGrid counts={countRecords(home)} />
       <BackupRoomList home={home} />

@@ -1,9 +1,10 @@
-import { useHomeStore, useHubStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useHomeStore, useHubStore } from '../runtime/PhoneRuntimeContext';
+import { useIsDemo } from './useIsDemo';
 
 /** Returns false while there is no hub, no demo mode, no room and no device. */
 export function useIsSetUp(): boolean {
   const hasHub = useHubStore(({ connection }) => connection !== null);
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   const hasRecords = useHomeStore(({ home }) => home.rooms.length + home.devices.length > 0);
   return hasHub || isDemo || hasRecords;
 }

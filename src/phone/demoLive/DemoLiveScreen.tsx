@@ -6,14 +6,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigateBack';
 import { OptionSheet } from '../../components/OptionSheet';
 import { findPointingLocation } from '../../core/live/pointingLocation';
+import { useIsDemo } from '../common/useIsDemo';
 import { useLoadSampleHome } from '../demo/useLoadSampleHome';
-import { useHomeStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { DemoRoom } from './DemoRoom';
 
 export function DemoLiveScreen(): ReactElement {
   const { t } = useTranslation();
   const home = useHomeStore((state) => state.home);
-  const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
+  const isDemo = useIsDemo();
   const loadSampleHome = useLoadSampleHome();
   const [roomId, setRoomId] = useState<string | null>(null);
   const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
@@ -21,7 +22,7 @@ export function DemoLiveScreen(): ReactElement {
   const title = t('live.demo.title');
 
   // Outside demo mode the same controls would switch real devices.
-  if (!isDemoMode) {
+  if (!isDemo) {
     return (
       <EditorScreen title={title}>
         <EmptyState

@@ -7,10 +7,11 @@ import { IconButton } from '../../components/IconButton';
 import { navigateBack } from '../../components/navigateBack';
 import { getImportedEntityIds } from '../../core/hub/importEntities';
 import { resetToRooms } from '../common/resetToRooms';
+import { useIsDemo } from '../common/useIsDemo';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
 import { EntityBrowser } from '../entities/EntityBrowser';
 import { useHubEntities } from '../entities/useHubEntities';
-import { useHomeStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { AreaChips } from './AreaChips';
 import { listAreaGroups } from './areaGroups';
 import { ImportFooter } from './ImportFooter';
@@ -26,7 +27,7 @@ interface DeviceImportScreenProps {
 export function DeviceImportScreen({ roomId, isSetupStep }: DeviceImportScreenProps): ReactElement {
   const { t } = useTranslation();
   const home = useHomeStore((state) => state.home);
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   const hubEntities = useHubEntities();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(selectedIds.size > 0);

@@ -10,7 +10,8 @@ import { useHaptics } from '../../components/useHaptics';
 import type { IndexedEntity } from '../../core/hub/entityIndex';
 import { importEntities } from '../../core/hub/importEntities';
 import { SaveErrorNotice } from '../common/SaveErrorNotice';
-import { useHomeStore, usePhoneRuntime, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useIsDemo } from '../common/useIsDemo';
+import { useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
 import type { SaveErrorCode } from '../runtime/saveResult';
 
 interface ImportFooterProps {
@@ -29,7 +30,7 @@ export function ImportFooter({
   const { services } = usePhoneRuntime();
   const playHaptic = useHaptics();
   const updateHome = useHomeStore((state) => state.updateHome);
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   const [createsRooms, setCreatesRooms] = useState(roomId === null);
   const [errorCode, setErrorCode] = useState<SaveErrorCode | null>(null);
   const areaNames = [...new Set(selectedItems.flatMap(({ area }) => area?.name ?? []))];

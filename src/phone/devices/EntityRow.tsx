@@ -8,14 +8,10 @@ import type { RowContentProps } from '../../components/RowContent';
 import { setDeviceEntity } from '../../core/home/setDeviceEntity';
 import type { HubEntity } from '../../core/hub/hubEntity';
 import type { Device } from '../../core/model/device';
+import { useIsDemo } from '../common/useIsDemo';
 import { EntityPickerSheet } from '../entities/EntityPickerSheet';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
-import {
-  useEntityStore,
-  useHomeStore,
-  usePhoneRuntime,
-  useSettingsStore,
-} from '../runtime/PhoneRuntimeContext';
+import { useEntityStore, useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
 
 interface EntityRowProps {
   draft: HomeDraft;
@@ -28,7 +24,7 @@ export function EntityRow({ draft, device, isInvalid }: EntityRowProps): ReactEl
   const { t } = useTranslation();
   const { services } = usePhoneRuntime();
   const { entityId } = device;
-  const isDemo = useSettingsStore((state) => state.settings.demoMode);
+  const isDemo = useIsDemo();
   const savedMappings = useHomeStore((state) => state.home.mappings);
   const isMissingFromHub = useEntityStore(
     (state) => state.status === 'ready' && entityId !== null && !state.entitiesById.has(entityId),

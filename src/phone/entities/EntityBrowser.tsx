@@ -5,8 +5,8 @@ import { Button, type ButtonAction } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { HubEntity } from '../../core/hub/hubEntity';
+import { useIsDemo } from '../common/useIsDemo';
 import { AddDemoEntitySheet } from '../demo/AddDemoEntitySheet';
-import { useSettingsStore } from '../runtime/PhoneRuntimeContext';
 import { EntityListSkeleton } from './EntityListSkeleton';
 import { EntityLoadError } from './EntityLoadError';
 import { SearchableEntityList, type SearchableEntityListProps } from './SearchableEntityList';
@@ -20,7 +20,7 @@ interface EntityBrowserProps extends SearchableEntityListProps, HubEntities {
 
 /** The entity list of the real or the demo hub, with its loading, error and empty states. */
 export function EntityBrowser(props: EntityBrowserProps): ReactElement {
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   return isDemo ? <DemoEntityBrowser {...props} /> : <HubEntityBrowser {...props} />;
 }
 

@@ -7,8 +7,9 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { navigateBack } from '../../components/navigateBack';
 import { Notice } from '../../components/Notice';
 import { SetupScreen } from '../../components/SetupScreen';
+import { useIsDemo } from '../common/useIsDemo';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
-import { useHomeStore, useHubStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useHomeStore, useHubStore } from '../runtime/PhoneRuntimeContext';
 import { HubFields } from './HubFields';
 import { HubTestNotice } from './HubTestNotice';
 import { SavedHubCard } from './SavedHubCard';
@@ -19,7 +20,7 @@ export function HubConnectionScreen(): ReactElement {
   const { t } = useTranslation();
   const form = useHubForm();
   const devices = useHomeStore(({ home }) => home.devices);
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   const hasConnection = useHubStore(({ connection }) => connection !== null);
   // The first passed test saves a connection, which must not swap the frame around the form.
   const [isEditing] = useState(hasConnection);

@@ -3,12 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
-import {
-  useEntityStore,
-  useHomeStore,
-  useHubStore,
-  useSettingsStore,
-} from '../runtime/PhoneRuntimeContext';
+import { useIsDemo } from '../common/useIsDemo';
+import { useEntityStore, useHomeStore, useHubStore } from '../runtime/PhoneRuntimeContext';
 
 /** Counts the devices without an entity and, once the hub has answered, those whose entity is gone. */
 function useUnlinkedDeviceCount(): number {
@@ -30,7 +26,7 @@ function useUnlinkedDeviceCount(): number {
 export function HubNotices(): ReactElement | null {
   const { t } = useTranslation();
   const { connection, needsToken } = useHubStore((state) => state);
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   const unlinkedCount = useUnlinkedDeviceCount();
 
   if (!isDemo && (needsToken || !connection)) {

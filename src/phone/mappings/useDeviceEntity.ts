@@ -6,13 +6,9 @@ import { summarizeEntity } from '../../core/actions/summarizeEntity';
 import { findRequiredEntityDomain } from '../../core/hub/entityLinks';
 import type { EntitySummary } from '../../core/model/actionOutcome';
 import type { Device } from '../../core/model/device';
+import { useIsDemo } from '../common/useIsDemo';
 import { useTemperatureUnit } from '../entities/useTemperatureUnit';
-import {
-  useEntityStore,
-  useHomeStore,
-  useHubStore,
-  useSettingsStore,
-} from '../runtime/PhoneRuntimeContext';
+import { useEntityStore, useHomeStore, useHubStore } from '../runtime/PhoneRuntimeContext';
 
 export type EntityProblem = 'unlinked' | 'missing' | 'unreachable' | 'unauthorized' | 'noHub';
 
@@ -26,7 +22,7 @@ interface DeviceEntity {
 export function useDeviceEntity(device: Device): DeviceEntity {
   const { status, errorCode, entitiesById, loadEntities } = useEntityStore((state) => state);
   const { connection, needsToken } = useHubStore((state) => state);
-  const isDemoMode = useSettingsStore((state) => state.settings.demoMode);
+  const isDemo = useIsDemo();
   const entityDomain = useHomeStore((state) => findRequiredEntityDomain(state.home, device));
   const entity = device.entityId === null ? undefined : entitiesById.get(device.entityId);
   const unit = useTemperatureUnit();
@@ -38,10 +34,10 @@ export function useDeviceEntity(device: Device): DeviceEntity {
 
   function findProblem(): EntityProblem | null {
     if (device.entityId === null) return 'unlinked';
-    if (needsToken && !isDemoMode) return 'unauthorized';
+    if (needsToken && !isDemo) return 'unauthorized';
     if (status === 'failed') return errorCode === 'no_hub' ? 'noHub' : 'unreachable';
     if (status !== 'ready' || entity) return null;
-    return isDemoMode ? 'unlinked' : 'missing';
+    return isDemo ? 'unlinked' : 'missing';
   }
 
   return {

@@ -16,12 +16,13 @@ import {
 } from '../../core/hub/entityLinks';
 import type { Device } from '../../core/model/device';
 import { resetToRooms } from '../common/resetToRooms';
+import { useIsDemo } from '../common/useIsDemo';
 import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { EntityListSkeleton } from '../entities/EntityListSkeleton';
 import { EntityLoadError } from '../entities/EntityLoadError';
 import { EntityPickerSheet } from '../entities/EntityPickerSheet';
 import { useHubEntities } from '../entities/useHubEntities';
-import { useEntityStore, useHomeStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useEntityStore, useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { RelinkList } from './RelinkList';
 
 function openDeviceImport(): void {
@@ -67,7 +68,7 @@ function RelinkEditor({ proposals }: { proposals: RelinkProposal[] }): ReactElem
   const playHaptic = useHaptics();
   const runWrite = useRetryableWrite();
   const { home, updateHome } = useHomeStore((state) => state);
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   const [pickerDevice, setPickerDevice] = useState<Device | null>(null);
   const [relinkedCount, setRelinkedCount] = useState(0);
   const matches = proposals.filter(({ entity }) => entity !== null);

@@ -11,10 +11,11 @@ import { LargeTitleListScreen } from '../../components/LargeTitleListScreen';
 import { LargeTitleScreen } from '../../components/LargeTitleScreen';
 import { NavigationRow } from '../../components/NavigationRow';
 import { deleteRoom } from '../../core/home/roomEdits';
+import { useIsDemo } from '../common/useIsDemo';
 import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useLoadSampleHome } from '../demo/useLoadSampleHome';
 import { HubNotices } from '../hub/HubNotices';
-import { useHomeStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { listRoomSummaries, type RoomSummary } from './listRoomSummaries';
 import { RoomCard } from './RoomCard';
 import { UnassignedSection } from './UnassignedSection';
@@ -32,7 +33,7 @@ function RoomList(): ReactElement {
   const { t } = useTranslation();
   const home = useHomeStore((state) => state.home);
   const updateHome = useHomeStore((state) => state.updateHome);
-  const isDemo = useSettingsStore((state) => state.settings.demoMode);
+  const isDemo = useIsDemo();
   const runWrite = useRetryableWrite();
   const [pendingDeletion, setPendingDeletion] = useState<RoomSummary | null>(null);
   const roomCountText = t('rooms.roomCount', { count: home.rooms.length });
@@ -88,7 +89,7 @@ function RoomList(): ReactElement {
 
 function EmptyRooms(): ReactElement {
   const { t } = useTranslation();
-  const isDemo = useSettingsStore((state) => state.settings.demoMode);
+  const isDemo = useIsDemo();
   const loadSampleHome = useLoadSampleHome();
   const sampleHomeAction = {
     label: t('rooms.empty.loadSampleHome'),
@@ -112,7 +113,7 @@ function EmptyRooms(): ReactElement {
 
 function HeaderActions(): ReactElement {
   const { t } = useTranslation();
-  const isDemo = useSettingsStore((state) => state.settings.demoMode);
+  const isDemo = useIsDemo();
   const hasRooms = useHomeStore((state) => state.home.rooms.length > 0);
   return (
     <>

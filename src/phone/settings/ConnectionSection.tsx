@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
 import { NavigationRow } from '../../components/NavigationRow';
-import { useHubStore, useSettingsStore } from '../runtime/PhoneRuntimeContext';
+import { useIsDemo } from '../common/useIsDemo';
+import { useHubStore } from '../runtime/PhoneRuntimeContext';
 
 const STATUS_TONES = {
   ok: 'success',
@@ -17,7 +18,7 @@ const STATUS_TONES = {
 function useHubStatus(): keyof typeof STATUS_TONES | null {
   const status = useHubStore(({ connection }) => connection?.status);
   const needsToken = useHubStore((state) => state.needsToken);
-  const isDemo = useSettingsStore(({ settings }) => settings.demoMode);
+  const isDemo = useIsDemo();
   if (status === undefined) return null;
   if (isDemo) return 'paused';
   return needsToken ? 'unauthorized' : status;
