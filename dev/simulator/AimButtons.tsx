@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { listRoomDevices } from '../../src/core/model/homeQueries';
-import { hasDirection, type Direction } from '../../src/core/model/zone';
+import { findPointingLocation } from '../../src/core/live/pointingLocation';
+import { getMiddlePitchDeg, hasDirection, type Direction } from '../../src/core/model/zone';
 import type { WatchRuntime } from '../../src/watch/runtime/createWatchRuntime';
 
 interface AimButtonsProps {
@@ -13,21 +13,19 @@ interface AimButtonsProps {
 /** One button for each device with a direction in the watch's current room. */
 export function AimButtons({ runtime, onAim }: AimButtonsProps): ReactElement[] {
   const home = useStore(runtime.snapshotStore, (state) => state.snapshot?.home);
-  const { roomId, positionId } = useStore(runtime.preferencesStore, (state) => state.preferences);
-  const room = home?.rooms.find(({ id }) => id === roomId) ?? home?.rooms[0];
-  if (!home || !room) return [];
+  const preferences = useStore(runtime.preferencesStore, (state) => state.preferences);
+  const location = home && findPointingLocation(home, preferences);
+  if (!location) return [];
 
-  return listRoomDevices(home, room.id, positionId)
-    .filter(hasDirection)
-    .map(({ id, name, bearingDeg, pitchMinDeg, pitchMaxDeg }) => (
-      <button
-        key={id}
-        aria-label={`Aim at ${name}`}
-        onClick={() =>
-          onAim({ headingDeg: bearingDeg ?? 0, pitchDeg: (pitchMinDeg + pitchMaxDeg) / 2 })
-        }
-      >
-        {name}
-      </button>
-    ));
+  return location.devices.filter(hasDirection).map((device) => (
+    <button
+      key={device.id}
+      aria-label={`Aim at ${device.name}`}
+      onClick={() =>
+        onAim({ headingDeg: device.bearingDeg ?? 0, pitchDeg: getMiddlePitchDeg(device) })
+      }
+    >
+      {device.name}
+    </button>
+  ));
 }

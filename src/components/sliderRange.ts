@@ -1,3 +1,5 @@
+import { clamp } from '../core/clamp';
+
 export interface SliderRange {
   min: number;
   max: number;
@@ -13,7 +15,7 @@ export function constrainToRange(value: number, range: SliderRange): number {
   const offset = Math.round((value - min) / step) * step;
   const constrainedOffset = isCircular
     ? ((offset % period) + period) % period
-    : Math.min(Math.max(offset, 0), max - min);
+    : clamp(offset, 0, max - min);
   // toFixed removes the binary rounding error of a fractional step such as 0.1.
   return Number((min + constrainedOffset).toFixed(6));
 }

@@ -1,4 +1,4 @@
-type EnqueueTask = <Value>(runTask: () => Promise<Value>) => Promise<Value>;
+export type EnqueueTask = <Value>(runTask: () => Promise<Value>) => Promise<Value>;
 
 /** Returns a function that starts each task after the previous one has settled. */
 export function createTaskQueue(): EnqueueTask {

@@ -2,6 +2,7 @@ import { getDisplayedDeviceId, type ActionStatus, type LiveState } from '../../c
 import type { Device } from '../../core/model/device';
 import type { GestureProfile } from '../../core/model/gestureProfile';
 import { isSuccessfulOutcome } from '../../core/model/actionOutcome';
+import { isUntrainedTrigger } from '../../core/model/homeQueries';
 import type { SensorAvailability } from '../../core/sensors/samples';
 
 /** What the Live face displays. It omits the candidate, whose changes must cause no render. */
@@ -46,10 +47,7 @@ export function getLiveView(state: LiveState, scene: LiveScene): LiveView {
     lastGesture,
     hasFailed: actionStatus?.type === 'outcome' && !isSuccessfulOutcome(actionStatus.outcome),
     isUntrained:
-      sensorAvailability !== 'none' &&
-      devices.length > 0 &&
-      trigger !== 'tap' &&
-      !profiles.some(({ kind }) => kind === trigger),
+      sensorAvailability !== 'none' && devices.length > 0 && isUntrainedTrigger(profiles, trigger),
     bottomButton: getBottomButton(),
   };
 }

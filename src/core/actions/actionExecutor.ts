@@ -7,6 +7,7 @@ import {
   type ActionOutcome,
 } from '../model/actionOutcome';
 import type { TemperatureUnit } from '../model/hubConnection';
+import { createTaskQueue, type EnqueueTask } from '../taskQueue';
 import { createServiceCall, type ActionCommand } from './actionCommand';
 import { createFailedOutcome, getHubFailureOutcome, OFFLINE_OUTCOME } from './failureOutcomes';
 import { createPendingTargets } from './pendingTargets';
@@ -69,7 +70,7 @@ function createAcceptedExecution(request: ActionRequest, entity?: HubEntity): Ac
 /** An executor tracks pending temperature steps, so each app keeps a single instance. */
 export function createActionExecutor(clock: Clock): ActionExecutor {
   const pendingTargets = createPendingTargets(clock);
-  const lastStepByEntityId = new Map<string, Promise<ActionExecution>>();
+  const stepQueuesByEntityId = new Map<string, EnqueueTask>();
 
   async function sendCall(request: ActionRequest, call: ServiceCall): Promise<ActionExecution> {
     const response = await sendWithDeadline(clock, request.deadlineMs, (options) =>
@@ -139,11 +140,9 @@ export function createActionExecutor(clock: Clock): ActionExecutor {
       if (step === null) return sendCall(request, call);
 
       // Steps on one thermostat run in order, because each starts from the previous one's target.
-      const execution = Promise.allSettled([lastStepByEntityId.get(call.entityId)]).then(() =>
-        sendTemperatureStep(request, call, step),
-      );
-      lastStepByEntityId.set(call.entityId, execution);
-      return execution;
+      const enqueueStep = stepQueuesByEntityId.get(call.entityId) ?? createTaskQueue();
+      stepQueuesByEntityId.set(call.entityId, enqueueStep);
+      return enqueueStep(() => sendTemperatureStep(request, call, step));
     },
   };
 }

@@ -5,7 +5,7 @@ import {
 } from '../model/actionMapping';
 import { MAX_MAPPING_DATA_LENGTH } from '../model/limits';
 import type { Result } from '../result';
-import { parseJson } from '../text/parseJson';
+import { isJsonObject, parseJson } from '../text/parseJson';
 
 export type MappingDataParseErrorCode = MappingDataErrorCode | 'invalid_json' | 'not_an_object';
 
@@ -13,10 +13,6 @@ export type MappingDataParseErrorCode = MappingDataErrorCode | 'invalid_json' | 
 const MAX_INPUT_LENGTH = 16 * MAX_MAPPING_DATA_LENGTH;
 
 const STRING_LITERAL_PATTERN = /("(?:[^"\\]|\\.)*"?)/;
-
-function isJsonObject(value: unknown): value is MappingData {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 function replaceOutsideStrings(text: string, replaceText: (text: string) => string): string {
   return text

@@ -13,6 +13,7 @@ import { homeSchema, type Home } from '../model/home';
 import { MAX_POSITIONS_PER_ROOM, MAX_ROOM_COUNT } from '../model/limits';
 import { DEFAULT_ZONE } from '../model/zone';
 import { normalizeName, parseName } from '../text/names';
+import { isJsonObject } from '../text/parseJson';
 import { formatBackup, type Backup } from './backup';
 import { findRecordError } from './findRecordError';
 import { parseBackup } from './parseBackup';
@@ -35,8 +36,7 @@ function formatHome(overrides: Partial<Home>): string {
 }
 
 function reverseKeys(_key: string, value: unknown): unknown {
-  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
-  return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
+  return isJsonObject(value) ? Object.fromEntries(Object.entries(value).reverse()) : value;
 }
 
 describe('a valid backup', () => {

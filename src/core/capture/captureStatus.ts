@@ -18,3 +18,8 @@ const FAILURE_STATUSES: CaptureSessionStatus[] = [
 export function isCaptureFailure(status: CaptureSessionStatus): boolean {
   return FAILURE_STATUSES.includes(status);
 }
+
+/** Returns whether the watch is sending its live direction. */
+export function isMeasuring(status: CaptureSessionStatus): boolean {
+  return status === 'countdown' || status === 'recording';
+}

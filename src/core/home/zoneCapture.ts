@@ -1,7 +1,6 @@
+import { MAX_PITCH_DEG } from '../model/limits';
 import { DEFAULT_ZONE, type Direction, type Zone } from '../model/zone';
 import { roundBearingDeg } from '../pointing/angles';
-
-export const MAX_PITCH_DEG = 90;
 
 /** Heading error grows as 1 / cos(pitch): above this pitch it has more than doubled. */
 const MAX_RELIABLE_PITCH_DEG = 65;

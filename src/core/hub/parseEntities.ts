@@ -3,13 +3,12 @@ import { z } from 'zod';
 import { entityIdSchema } from '../model/fields';
 import { MAX_ENTITY_COUNT } from '../model/limits';
 import { normalizeName } from '../text/names';
+import { isJsonObject } from '../text/parseJson';
 import type { HubResult } from './hubClient';
 import type { HubEntity } from './hubEntity';
 
 // z.record would copy every attribute, which doubles the cost of listing a large hub.
-const attributesSchema = z.custom<Record<string, unknown>>(
-  (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
-);
+const attributesSchema = z.custom<Record<string, unknown>>(isJsonObject);
 
 const wireEntitySchema = z.object({
   entity_id: entityIdSchema,

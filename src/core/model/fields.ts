@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Clock } from '../clock';
-import { MAX_NAME_LENGTH } from './limits';
+import { MAX_BEARING_DEG, MAX_NAME_LENGTH, MAX_PITCH_DEG } from './limits';
 
 export const idSchema = z.string().min(1).max(100);
 
@@ -13,9 +13,9 @@ export const nameSchema = z
   .min(1)
   .refine((name) => Array.from(name).length <= MAX_NAME_LENGTH);
 
-export const headingDegSchema = z.number().min(0).max(359);
+export const headingDegSchema = z.number().min(0).max(MAX_BEARING_DEG);
 
-export const pitchDegSchema = z.number().min(-90).max(90);
+export const pitchDegSchema = z.number().min(-MAX_PITCH_DEG).max(MAX_PITCH_DEG);
 
 /** `<domain>.<object_id>`. The pattern excludes `all` and lists, which address many entities. */
 export const entityIdSchema = z.string().regex(/^[a-z0-9_]+\.[a-z0-9_]+$/);

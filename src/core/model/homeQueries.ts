@@ -1,7 +1,8 @@
 import type { ActionMapping } from './actionMapping';
 import type { Device } from './device';
+import type { GestureProfile } from './gestureProfile';
 import type { Home } from './home';
-import type { Trigger } from './trigger';
+import type { GestureKind, Trigger } from './trigger';
 import { DEFAULT_ZONE } from './zone';
 
 /** Returns the devices of roomId with the zones of positionId; null is the default position. */
@@ -13,6 +14,10 @@ export function listRoomDevices(home: Home, roomId: string, positionId: string |
     ...device,
     ...(position.zonesByDeviceId[device.id] ?? DEFAULT_ZONE),
   }));
+}
+
+export function listUnassignedDevices(home: Home): Device[] {
+  return home.devices.filter((device) => device.roomId === null);
 }
 
 export function findMapping(
@@ -39,4 +44,16 @@ export function countRecords({ rooms, devices, mappings, profiles }: Home): Reco
     mappingCount: mappings.length,
     profileCount: profiles.length,
   };
+}
+
+export function findProfile(
+  profiles: GestureProfile[],
+  kind: GestureKind,
+): GestureProfile | undefined {
+  return profiles.find((profile) => profile.kind === kind);
+}
+
+/** A tap needs no training. */
+export function isUntrainedTrigger(profiles: GestureProfile[], trigger: Trigger): boolean {
+  return trigger !== 'tap' && !findProfile(profiles, trigger);
 }

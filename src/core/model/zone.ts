@@ -5,6 +5,10 @@ import { headingDegSchema, pitchDegSchema } from './fields';
 export const MIN_ZONE_WIDTH_DEG = 10;
 export const MAX_ZONE_WIDTH_DEG = 90;
 
+export function hasValidPitchBand(band: { pitchMinDeg: number; pitchMaxDeg: number }): boolean {
+  return band.pitchMinDeg < band.pitchMaxDeg;
+}
+
 /** The directions in which pointing selects a device. */
 export const zoneSchema = z
   .object({
@@ -16,7 +20,7 @@ export const zoneSchema = z
     /** An overhead zone depends on pitch alone, because heading is unreliable near the vertical. */
     isOverhead: z.boolean(),
   })
-  .refine((zone) => zone.pitchMinDeg < zone.pitchMaxDeg, {
+  .refine(hasValidPitchBand, {
     error: 'pitchMinDeg must be less than pitchMaxDeg',
     path: ['pitchMinDeg'],
   });
@@ -41,4 +45,8 @@ export type Direction = z.infer<typeof directionSchema>;
 
 export function hasDirection(zone: Zone): boolean {
   return zone.isOverhead || zone.bearingDeg !== null;
+}
+
+export function getMiddlePitchDeg({ pitchMinDeg, pitchMaxDeg }: Zone): number {
+  return (pitchMinDeg + pitchMaxDeg) / 2;
 }

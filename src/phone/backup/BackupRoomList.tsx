@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import type { Home } from '../../core/model/home';
+import { listUnassignedDevices } from '../../core/model/homeQueries';
 
 /** Each room of home with the names of its devices, then the unassigned devices. */
 export function BackupRoomList({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
-  const hasUnassignedDevices = home.devices.some(({ roomId }) => roomId === null);
+  const hasUnassignedDevices = listUnassignedDevices(home).length > 0;
   const groups = hasUnassignedDevices
     ? [...home.rooms, { id: null, name: t('backup.preview.unassigned') }]
     : home.rooms;

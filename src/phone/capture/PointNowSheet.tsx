@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
 import { useHaptics } from '../../components/useHaptics';
+import { isMeasuring } from '../../core/capture/captureStatus';
 import type { Direction } from '../../core/model/zone';
 import { CaptureStatus } from './CaptureStatus';
 import { DirectionReadout } from './DirectionReadout';
@@ -52,11 +53,10 @@ function PointNowContent({
       onClose();
     },
   });
-  const isMeasuring = status === 'countdown' || status === 'recording';
 
   return (
     <>
-      <DirectionReadout direction={isMeasuring ? liveDirection : null} />
+      <DirectionReadout direction={isMeasuring(status) ? liveDirection : null} />
       <CaptureStatus status={status} onRetry={restart} />
     </>
   );

@@ -4,7 +4,8 @@ import { useSharedValue, withTiming, type SharedValue } from 'react-native-reani
 
 import { useStableCallback } from '../../components/useStableCallback';
 import type { Device } from '../../core/model/device';
-import type { Zone } from '../../core/model/zone';
+import { MAX_PITCH_DEG } from '../../core/model/limits';
+import { getMiddlePitchDeg } from '../../core/model/zone';
 import { getSignedAngleDeg } from '../../core/pointing/angles';
 import { findCandidateDevice } from '../../core/pointing/findCandidateDevice';
 import { LONG_TIMING } from '../../theme/motion';
@@ -19,18 +20,14 @@ interface DemoAim {
   aimAtDevice: (device: Device) => void;
 }
 
-function getMiddlePitchDeg({ pitchMinDeg, pitchMaxDeg }: Zone): number {
-  return (pitchMinDeg + pitchMaxDeg) / 2;
-}
-
 /** A drag has no pitch, so it takes the pitch of the closest zone at headingDeg. */
 function getDragPitchDeg(devices: Device[], headingDeg: number): number {
   const targets = devices
     .filter((device) => !device.isOverhead)
     .map((device) => ({
       ...device,
-      pitchMinDeg: -90,
-      pitchMaxDeg: 90,
+      pitchMinDeg: -MAX_PITCH_DEG,
+      pitchMaxDeg: MAX_PITCH_DEG,
       pitchDeg: getMiddlePitchDeg(device),
     }));
   return findCandidateDevice(targets, { headingDeg, pitchDeg: 0 })?.pitchDeg ?? 0;

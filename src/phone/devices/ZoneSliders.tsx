@@ -4,10 +4,14 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { TickSlider } from '../../components/TickSlider';
-import { MAX_PITCH_DEG } from '../../core/home/zoneCapture';
-import { MAX_ZONE_WIDTH_DEG, MIN_ZONE_WIDTH_DEG, type Zone } from '../../core/model/zone';
+import { MAX_BEARING_DEG, MAX_PITCH_DEG } from '../../core/model/limits';
+import {
+  hasValidPitchBand,
+  MAX_ZONE_WIDTH_DEG,
+  MIN_ZONE_WIDTH_DEG,
+  type Zone,
+} from '../../core/model/zone';
 import { useFormatters } from '../../i18n/useFormatters';
-import { hasValidPitchBand } from './deviceValidation';
 
 interface ZoneSlidersProps {
   zone: Zone;
@@ -35,7 +39,7 @@ export function ZoneSliders({ zone, color, onChange }: ZoneSlidersProps): ReactE
             label={t('devices.zone.bearing')}
             value={zone.bearingDeg}
             min={0}
-            max={359}
+            max={MAX_BEARING_DEG}
             isCircular
             onChange={(bearingDeg) => onChange({ ...zone, bearingDeg })}
           />

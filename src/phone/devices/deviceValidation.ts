@@ -1,14 +1,9 @@
 import type { Device } from '../../core/model/device';
 import type { Home } from '../../core/model/home';
-import type { Zone } from '../../core/model/zone';
+import { hasValidPitchBand } from '../../core/model/zone';
 import { parseName } from '../../core/text/names';
 
 type DeviceField = 'entity' | 'name' | 'pitchBand';
-
-/** The sliders keep each field in range, but move the two ends of the band independently. */
-export function hasValidPitchBand({ pitchMinDeg, pitchMaxDeg }: Zone): boolean {
-  return pitchMinDeg < pitchMaxDeg;
-}
 
 /** An existing device may lack an entity, because leaving demo mode unlinks it. */
 export function findInvalidField(home: Home, device: Device, isNew: boolean): DeviceField | null {

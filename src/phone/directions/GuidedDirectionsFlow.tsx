@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { navigateBack } from '../../components/navigateBack';
 import { SetupScreen } from '../../components/SetupScreen';
+import { isMeasuring } from '../../core/capture/captureStatus';
 import { getReference, setZone, type RoomLocation } from '../../core/home/positionEdits';
 import { isOverheadDirection, setOverhead } from '../../core/home/zoneCapture';
 import type { Device } from '../../core/model/device';
@@ -43,7 +44,6 @@ export function GuidedDirectionsFlow({
   const { currentDevice, captureStatus } = guide;
   const devices = listRoomDevices(draft.home, location.roomId, location.positionId);
   const { referenceHeadingDeg } = getReference(draft.home, location);
-  const isMeasuring = captureStatus === 'countdown' || captureStatus === 'recording';
   const capturedCount = Object.keys(guide.directionsByDeviceId).length;
   const overheadCandidates = devices.filter((device) => {
     const direction = guide.directionsByDeviceId[device.id];
@@ -99,7 +99,7 @@ export function GuidedDirectionsFlow({
           devices={devices}
           selectedDeviceId={currentDevice?.id}
           referenceHeadingDeg={referenceHeadingDeg}
-          liveHeadingDeg={isMeasuring ? guide.liveHeadingDeg : undefined}
+          liveHeadingDeg={isMeasuring(captureStatus) ? guide.liveHeadingDeg : undefined}
           maxSize={windowHeight - RESERVED_HEIGHT}
         />
         <CompassLegend devices={devices} hasReference={referenceHeadingDeg !== null} />

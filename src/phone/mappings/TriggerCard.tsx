@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { TriggerIcon } from '../../components/TriggerIcon';
 import { isHoldRequired } from '../../core/actions/holdPolicy';
 import type { Device } from '../../core/model/device';
-import { findMapping } from '../../core/model/homeQueries';
+import { findMapping, isUntrainedTrigger } from '../../core/model/homeQueries';
 import type { Trigger } from '../../core/model/trigger';
 import { useActionText } from '../../i18n/useActionText';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
@@ -29,7 +29,6 @@ export function TriggerCard({ device, trigger, onPress }: TriggerCardProps): Rea
   const { formatMapping } = useActionText();
   const home = useHomeStore((state) => state.home);
   const mapping = findMapping(home, device.id, trigger) ?? null;
-  const isUntrained = trigger !== 'tap' && !home.profiles.some(({ kind }) => kind === trigger);
   const { startTest, isTesting, outcome, confirmDialog } = useActionTest(device, trigger, mapping);
   const triggerName = t(`common.triggers.${trigger}`);
 
@@ -49,7 +48,7 @@ export function TriggerCard({ device, trigger, onPress }: TriggerCardProps): Rea
               <Text variant="caption" tone="muted">
                 {triggerName}
               </Text>
-              {mapping && isUntrained && (
+              {mapping && isUntrainedTrigger(home.profiles, trigger) && (
                 <Text variant="caption" tone="warning">
                   {t('common.untrained')}
                 </Text>

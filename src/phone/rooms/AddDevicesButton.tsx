@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
 import { moveDevice } from '../../core/home/deviceEdits';
+import { listUnassignedDevices } from '../../core/model/homeQueries';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
 import { UnassignedPickerSheet } from './UnassignedPickerSheet';
 
@@ -23,7 +24,7 @@ export function AddDevicesButton({
 }: AddDevicesButtonProps): ReactElement {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'sources' | 'unassigned' | null>(null);
-  const unassignedDevices = draft.home.devices.filter((device) => device.roomId === null);
+  const unassignedDevices = listUnassignedDevices(draft.home);
   const sources: SheetOption<DeviceSource>[] = [
     {
       value: 'unassigned',

@@ -13,6 +13,7 @@ import {
   setReferenceHeading,
   type RoomLocation,
 } from '../../core/home/positionEdits';
+import { MAX_BEARING_DEG } from '../../core/model/limits';
 import { roundBearingDeg } from '../../core/pointing/angles';
 import { useFormatters } from '../../i18n/useFormatters';
 import { PointNowButton } from '../capture/PointNowButton';
@@ -52,7 +53,7 @@ export function ReferenceCard({
         label={t('rooms.reference.heading')}
         value={referenceHeadingDeg}
         min={0}
-        max={359}
+        max={MAX_BEARING_DEG}
         isCircular
         formatValue={formatDegrees}
         onChange={setHeading}

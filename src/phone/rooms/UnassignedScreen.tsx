@@ -14,6 +14,7 @@ import { Notice } from '../../components/Notice';
 import { RowContent } from '../../components/RowContent';
 import { moveDevice } from '../../core/home/deviceEdits';
 import type { Device } from '../../core/model/device';
+import { listUnassignedDevices } from '../../core/model/homeQueries';
 import { SCREEN_GUTTER } from '../../theme/tokens';
 import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
@@ -25,7 +26,7 @@ export function UnassignedScreen(): ReactElement {
   const updateHome = useHomeStore((state) => state.updateHome);
   const runWrite = useRetryableWrite();
   const [selectedDevice, setSelectedDevice] = useState<Device | null>(null);
-  const devices = home.devices.filter((device) => device.roomId === null);
+  const devices = listUnassignedDevices(home);
 
   function assignRoom(deviceId: string, roomId: string | null): void {
     void runWrite(() => updateHome((savedHome) => moveDevice(savedHome, deviceId, roomId)));

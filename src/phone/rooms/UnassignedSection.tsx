@@ -5,14 +5,15 @@ import { View } from 'react-native';
 
 import { NavigationRow } from '../../components/NavigationRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { listUnassignedDevices } from '../../core/model/homeQueries';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 
 const MAX_NAME_COUNT = 3;
 
 export function UnassignedSection(): ReactElement | null {
   const { t } = useTranslation();
-  const allDevices = useHomeStore((state) => state.home.devices);
-  const devices = allDevices.filter((device) => device.roomId === null);
+  const home = useHomeStore((state) => state.home);
+  const devices = listUnassignedDevices(home);
   if (devices.length === 0) return null;
 
   const names = devices.slice(0, MAX_NAME_COUNT).map((device) => device.name);

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { removeProfile } from '../../core/home/profileEdits';
+import { findProfile } from '../../core/model/homeQueries';
 import type { GestureKind } from '../../core/model/trigger';
 import { listTrainingPrompts } from '../../core/training/trainingPlan';
 import { useRetryableWrite } from '../common/WriteRetryProvider';
@@ -21,7 +22,7 @@ interface InstructionStepProps {
 
 export function InstructionStep({ kind, onStart }: InstructionStepProps): ReactElement {
   const { t } = useTranslation();
-  const isTrained = useHomeStore(({ home }) => home.profiles.some((item) => item.kind === kind));
+  const profile = useHomeStore(({ home }) => findProfile(home.profiles, kind));
   const countTip =
     kind === 'snap'
       ? t('training.instruction.snapCountTip')
@@ -37,7 +38,7 @@ export function InstructionStep({ kind, onStart }: InstructionStepProps): ReactE
       <GestureAnimation kind={kind} />
       <Tip icon="locate-outline" text={t('training.instruction.poseTip')} />
       <Tip icon="watch-outline" text={countTip} />
-      {isTrained && <ResetProfileButton kind={kind} />}
+      {profile && <ResetProfileButton kind={kind} />}
     </TrainingFrame>
   );
 }

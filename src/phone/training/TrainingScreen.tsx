@@ -6,6 +6,7 @@ import { LargeTitleScreen } from '../../components/LargeTitleScreen';
 import { NavigationRow } from '../../components/NavigationRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { findProfile } from '../../core/model/homeQueries';
 import { GESTURE_KINDS } from '../../core/model/trigger';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { GestureRow } from './GestureRow';
@@ -23,11 +24,7 @@ export function TrainingScreen(): ReactElement {
       })}
     >
       {GESTURE_KINDS.map((kind) => (
-        <GestureRow
-          key={kind}
-          kind={kind}
-          profile={profiles.find((profile) => profile.kind === kind)}
-        />
+        <GestureRow key={kind} kind={kind} profile={findProfile(profiles, kind)} />
       ))}
       <Text variant="caption" tone="muted" className="px-1">
         {t('training.intro')}

@@ -2,6 +2,7 @@ import type { WatchState } from '../../core/link/linkMessages';
 import type { Route } from '../../core/link/watchReport';
 import { findPointingLocation } from '../../core/live/pointingLocation';
 import { EMPTY_HOME } from '../../core/model/home';
+import { countRecords } from '../../core/model/homeQueries';
 import type { WatchContext } from './watchContext';
 
 /** Returns the state that the watch sends with each sync request and acknowledgement. */
@@ -20,10 +21,7 @@ export function getWatchState(context: WatchContext, route: Route): WatchState {
       route,
       sensorAvailability: observations.sensorAvailability,
       sampleRateHz: observations.sampleRateHz,
-      roomCount: home.rooms.length,
-      deviceCount: home.devices.length,
-      mappingCount: home.mappings.length,
-      profileCount: home.profiles.length,
+      ...countRecords(home),
       hasUnreadableData,
     },
   };
