@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createDevice, createHome } from '../../../test/fixtures/factories';
+import { createDevice, createHome, createRoom } from '../../../test/fixtures/factories';
 import { pressButton } from '../../../test/harness/phoneInteractions';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 
@@ -52,6 +52,17 @@ it('renames a device together with its entity', async () => {
 
   expect(apps.getDemoState().entities).toMatchObject([{ name: 'Lava lamp' }]);
   expect(apps.getHome().devices).toMatchObject([{ name: 'Lava lamp' }]);
+});
+
+it('renames the room reference that names a renamed device', async () => {
+  const rooms = [createRoom({ referenceHeadingDeg: 90, referenceName: 'Floor lamp' })];
+  const apps = await renderDemoEntities({ home: { ...home, rooms } });
+  await pressButton(apps, /^Floor lamp/);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Lava lamp');
+
+  await pressButton(apps, 'Save');
+
+  expect(apps.getHome().rooms).toMatchObject([{ referenceName: 'Lava lamp' }]);
 });
 
 it('deletes an entity after a confirmation', async () => {
