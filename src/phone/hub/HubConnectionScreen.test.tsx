@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createDevice, createHome } from '../../../test/fixtures/factories';
 import { TEST_HUB_CREDENTIALS } from '../../../test/harness/createTestHub';
@@ -132,6 +132,22 @@ describe('a new connection', () => {
 });
 
 describe('a saved connection', () => {
+  it('is paused in demo mode', async () => {
+    const { phoneRuntime } = await renderPhone({ route: '/hub' });
+
+    await act(async () => phoneRuntime.enterDemoMode());
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
+
+  it('keeps the age of its last check current', async () => {
+    const { advanceTime } = await renderPhone({ route: '/hub' });
+
+    await advanceTime(61_000);
+
+    expect(screen.getByText(/1 min ago/)).toBeOnTheScreen();
+  });
+
   it('is tested with the saved token', async () => {
     const apps = await renderPhone({ route: '/hub' });
 
