@@ -2,6 +2,7 @@ import axios from 'axios';
 import type { ReactElement } from 'react';
 
 import { summarizeEntity } from '../../src/core/actions/summarizeEntity';
+import { isEntityActive } from '../../src/core/hub/entityAttributes';
 import { createActionText } from '../../src/i18n/createActionText';
 import { createFormatters } from '../../src/i18n/createFormatters';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -26,7 +27,6 @@ const FAULT_LABELS: Record<HubFault, string> = {
   no_websocket: 'No WebSocket',
 };
 
-const ACTIVE_STATES = ['on', 'playing', 'open', 'unlocked', 'heat', 'cool'];
 const STATELESS_ENTITY_PATTERN = /^(scene|script|button|sensor|binary_sensor)\./;
 
 const { t } = createI18n('en');
@@ -64,7 +64,7 @@ export function HubPanel({ hubUrl }: { hubUrl: string }): ReactElement {
       {!entities && <p>Waiting for the fake hub…</p>}
       <ul className="entities">
         {entities?.map((entity) => (
-          <li key={entity.entityId} data-active={ACTIVE_STATES.includes(entity.state)}>
+          <li key={entity.entityId} data-active={isEntityActive(entity)}>
             {entity.name}
             <small>{formatEntitySummary(summarizeEntity(entity, '°C'))}</small>
           </li>

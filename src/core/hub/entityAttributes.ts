@@ -21,6 +21,20 @@ export const ENTITY_FEATURES = {
   lock: { open: 1 },
 } as const;
 
+const ACTIVE_STATES = [
+  'on',
+  'playing',
+  'paused',
+  'open',
+  'unlocked',
+  'heat',
+  'cool',
+  'heat_cool',
+  'auto',
+  'dry',
+  'fan_only',
+];
+
 export function getNumberAttribute(entity: HubEntity, attributeName: string): number | null {
   const value = entity.attributes[attributeName];
   return typeof value === 'number' && Number.isFinite(value) ? value : null;
@@ -44,4 +58,9 @@ export function hasFeatures(entity: HubEntity, featureMask: number): boolean {
 /** Lights have no brightness feature bit: every color mode except `onoff` implies dimming. */
 export function isDimmable(entity: HubEntity): boolean {
   return getStringListAttribute(entity, 'supported_color_modes').some((mode) => mode !== 'onoff');
+}
+
+/** Returns whether entity is on, open or running, which lists show with a filled icon. */
+export function isEntityActive({ state }: HubEntity): boolean {
+  return ACTIVE_STATES.includes(state);
 }

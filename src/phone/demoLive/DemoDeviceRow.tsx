@@ -7,13 +7,12 @@ import { Icon } from '../../components/Icon';
 import { RowContent } from '../../components/RowContent';
 import { summarizeEntity } from '../../core/actions/summarizeEntity';
 import { DEMO_TEMPERATURE_UNIT } from '../../core/demo/demoTemperatureUnit';
+import { isEntityActive } from '../../core/hub/entityAttributes';
 import type { Device } from '../../core/model/device';
 import { hasDirection } from '../../core/model/zone';
 import { useActionText } from '../../i18n/useActionText';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useEntityStore } from '../runtime/PhoneRuntimeContext';
-
-const INACTIVE_STATES = ['off', 'closed', 'locked', 'unknown', 'unavailable'];
 
 interface DemoDeviceRowProps {
   device: Device;
@@ -31,7 +30,7 @@ export function DemoDeviceRow({ device, isEngaged, onPress }: DemoDeviceRowProps
   const stateText = entity
     ? formatEntitySummary(summarizeEntity(entity, DEMO_TEMPERATURE_UNIT))
     : formatActionMessage({ code: 'entity_unlinked' });
-  const isActive = entity !== undefined && !INACTIVE_STATES.includes(entity.state);
+  const isActive = entity !== undefined && isEntityActive(entity);
 
   return (
     <Card

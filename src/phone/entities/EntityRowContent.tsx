@@ -5,17 +5,15 @@ import { DeviceIcon } from '../../components/DeviceIcon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { summarizeEntity } from '../../core/actions/summarizeEntity';
-import { getStringAttribute } from '../../core/hub/entityAttributes';
+import { getStringAttribute, isEntityActive } from '../../core/hub/entityAttributes';
 import type { HubEntity } from '../../core/hub/hubEntity';
 import { useActionText } from '../../i18n/useActionText';
 import type { Tone } from '../../theme/tokens';
 import { useTemperatureUnit } from './useTemperatureUnit';
 
-const ACTIVE_STATES = ['on', 'playing', 'open', 'heat', 'cool', 'heat_cool', 'auto'];
-
-function getStateTone(state: string): Tone {
-  if (state === 'unavailable') return 'warning';
-  return ACTIVE_STATES.includes(state) ? 'primary' : 'muted';
+function getStateTone(entity: HubEntity): Tone {
+  if (entity.state === 'unavailable') return 'warning';
+  return isEntityActive(entity) ? 'primary' : 'muted';
 }
 
 interface EntityRowContentProps {
@@ -27,8 +25,8 @@ interface EntityRowContentProps {
 export function EntityRowContent({ entity, areaName }: EntityRowContentProps): ReactElement {
   const { formatEntitySummary } = useActionText();
   const temperatureUnit = useTemperatureUnit();
-  const stateTone = getStateTone(entity.state);
-  const isActive = ACTIVE_STATES.includes(entity.state);
+  const stateTone = getStateTone(entity);
+  const isActive = isEntityActive(entity);
 
   return (
     <>
