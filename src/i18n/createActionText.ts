@@ -8,10 +8,12 @@ import {
 import {
   getDisplayValue,
   type ActionParameter,
-  type CatalogActionId,
   type NumberParameter,
-  type ParameterizedActionId,
-} from '../core/actions/catalog/catalogAction';
+} from '../core/actions/catalog/actionParameter';
+import type {
+  CatalogActionId,
+  ParameterizedActionId,
+} from '../core/actions/catalog/catalogActionId';
 import type { ActionMapping, MappingData } from '../core/model/actionMapping';
 import type { ActionMessage, EntitySummary } from '../core/model/actionOutcome';
 import { getEntityDomain } from '../core/model/device';

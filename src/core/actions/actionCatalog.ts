@@ -4,13 +4,9 @@ import type { ServiceAction } from '../model/actionMapping';
 import { getEntityDomain } from '../model/device';
 import type { TemperatureUnit } from '../model/hubConnection';
 import type { Trigger } from '../model/trigger';
-import {
-  defineAction,
-  definePowerActions,
-  type ActionParameter,
-  type CatalogAction,
-  type CatalogActionId,
-} from './catalog/catalogAction';
+import type { ActionParameter } from './catalog/actionParameter';
+import { defineAction, definePowerActions, type CatalogAction } from './catalog/catalogAction';
+import type { CatalogActionId } from './catalog/catalogActionId';
 import { listClimateActions } from './catalog/climateActions';
 import { listCoverActions } from './catalog/coverActions';
 import { listFanActions } from './catalog/fanActions';

@@ -5,7 +5,7 @@ import { getEntityDomain, type Device } from '../model/device';
 import type { RecordContext } from '../model/fields';
 import { TRIGGERS, type Trigger } from '../model/trigger';
 import { listCatalogActions } from './actionCatalog';
-import type { CatalogActionId } from './catalog/catalogAction';
+import type { CatalogActionId } from './catalog/catalogActionId';
 import { isSecurityDevice } from './holdPolicy';
 
 const DOMAINS_WITH_DEFAULTS = [

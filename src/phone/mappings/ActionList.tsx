@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { OptionRow } from '../../components/OptionRow';
 import { getTriggerActionId } from '../../core/actions/actionCatalog';
-import type { CatalogAction, CatalogActionId } from '../../core/actions/catalog/catalogAction';
+import type { CatalogAction } from '../../core/actions/catalog/catalogAction';
+import type { CatalogActionId } from '../../core/actions/catalog/catalogActionId';
 import type { Trigger } from '../../core/model/trigger';
 import { ACTION_ICONS } from './actionIcons';
 

@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { TickSlider } from '../../components/TickSlider';
-import { getDisplayValue, type ActionParameter } from '../../core/actions/catalog/catalogAction';
+import { getDisplayValue, type ActionParameter } from '../../core/actions/catalog/actionParameter';
 import type { MappingData } from '../../core/model/actionMapping';
 import { useActionText } from '../../i18n/useActionText';
 import { setDisplayValue } from './actionDraft';

@@ -1,4 +1,4 @@
-import type { NumberParameter } from '../../core/actions/catalog/catalogAction';
+import type { NumberParameter } from '../../core/actions/catalog/actionParameter';
 import {
   parseMappingData,
   type MappingDataParseErrorCode,

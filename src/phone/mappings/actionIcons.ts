@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/Icon';
-import type { CatalogActionId } from '../../core/actions/catalog/catalogAction';
+import type { CatalogActionId } from '../../core/actions/catalog/catalogActionId';
 
 export const ACTION_ICONS: Record<CatalogActionId | 'custom', IconName> = {
   toggle: 'power-outline',

@@ -7,7 +7,7 @@ import { DeviceIcon } from '../../components/DeviceIcon';
 import { NavigationRow } from '../../components/NavigationRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import type { RelinkProposal } from '../../core/hub/entityLinks';
+import type { RelinkProposal } from '../../core/hub/relinkProposals';
 import type { Device } from '../../core/model/device';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SCREEN_GUTTER } from '../../theme/tokens';

@@ -8,12 +8,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { useHaptics } from '../../components/useHaptics';
-import {
-  findRequiredEntityDomain,
-  listRelinkProposals,
-  relinkDevices,
-  type RelinkProposal,
-} from '../../core/hub/entityLinks';
+import { findRequiredEntityDomain, relinkDevices } from '../../core/hub/entityLinks';
+import { listRelinkProposals, type RelinkProposal } from '../../core/hub/relinkProposals';
 import type { Device } from '../../core/model/device';
 import { resetToRooms } from '../common/resetToRooms';
 import { useIsDemo } from '../common/useIsDemo';

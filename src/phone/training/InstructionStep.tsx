@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { removeProfile } from '../../core/home/profileEdits';
+import { deleteProfile } from '../../core/home/profileEdits';
 import { findProfile } from '../../core/model/homeQueries';
 import type { GestureKind } from '../../core/model/trigger';
 import { listTrainingPrompts } from '../../core/training/trainingPlan';
@@ -62,7 +62,7 @@ function ResetProfileButton({ kind }: { kind: GestureKind }): ReactElement {
 
   function resetProfile(): void {
     setIsConfirming(false);
-    void runWrite(() => updateHome((home) => removeProfile(home, kind)));
+    void runWrite(() => updateHome((home) => deleteProfile(home, kind)));
   }
 
   return (

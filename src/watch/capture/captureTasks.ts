@@ -20,7 +20,8 @@ import {
   type TrainingRecorder,
 } from '../../core/training/trainingRecorder';
 import type { WatchRuntime } from '../runtime/createWatchRuntime';
-import { getHome, getPipelineConfig } from '../sensing/pipelineConfig';
+import { getHome } from '../runtime/runtimeQueries';
+import { getPipelineConfig } from '../sensing/pipelineConfig';
 import { createDirectionTask, DIRECTION_INTERVAL_MS } from './directionTask';
 import type { MeasurementTask } from './measurement';
 import { throttleCalls } from './throttleCalls';

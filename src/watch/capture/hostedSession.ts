@@ -7,7 +7,7 @@ import type {
 import type { Direction } from '../../core/model/zone';
 import { createRestartableTimer } from '../../core/restartableTimer';
 import type { WatchRuntime } from '../runtime/createWatchRuntime';
-import { getPointingLocation } from '../sensing/pipelineConfig';
+import { getPointingLocation } from '../runtime/runtimeQueries';
 import { createCaptureTask } from './captureTasks';
 import { INITIAL_MEASUREMENT_STATE, startMeasurement, type MeasurementState } from './measurement';
 

@@ -10,7 +10,7 @@ import { createRestartableTimer } from '../../core/restartableTimer';
 import type { SensorAvailability } from '../../core/sensors/samples';
 import type { Unsubscribe } from '../../core/subscription';
 import type { WatchRuntime } from '../runtime/createWatchRuntime';
-import { getHome } from '../sensing/pipelineConfig';
+import { getHome } from '../runtime/runtimeQueries';
 import { FAILURE_VIBRATION_MS, SUCCESS_VIBRATION_MS } from '../sensing/vibrationPatterns';
 import { startLiveSensing, type LiveSensing } from './liveSensing';
 

@@ -1,20 +1,11 @@
 import type { PipelineConfig } from '../../core/gestures/pipelineTypes';
-import { findPointingLocation, type PointingLocation } from '../../core/live/pointingLocation';
-import { EMPTY_HOME, type Home } from '../../core/model/home';
 import { findMapping } from '../../core/model/homeQueries';
 import type { ForearmAxisSign, SensorAvailability } from '../../core/sensors/samples';
 import type { WatchRuntime } from '../runtime/createWatchRuntime';
+import { getHome, getPointingLocation } from '../runtime/runtimeQueries';
 
 /** Left wrist, crown toward the hand. It applies until the user has lowered their arm once. */
 const DEFAULT_FOREARM_AXIS_SIGN: ForearmAxisSign = 1;
-
-export function getHome({ snapshotStore }: WatchRuntime): Home {
-  return snapshotStore.getState().snapshot?.home ?? EMPTY_HOME;
-}
-
-export function getPointingLocation(runtime: WatchRuntime): PointingLocation | null {
-  return findPointingLocation(getHome(runtime), runtime.preferencesStore.getState().preferences);
-}
 
 /** Returns the configuration that Live and Practice share, so that both recognize alike. */
 export function getPipelineConfig(

@@ -7,13 +7,8 @@ import {
   SET_TEMPERATURE_SERVICE,
   TEMPERATURE_STEP_KEY,
 } from '../targetTemperature';
-import {
-  defineAction,
-  definePowerActions,
-  type CatalogAction,
-  type ChoiceParameter,
-  type NumberParameter,
-} from './catalogAction';
+import type { ChoiceParameter, NumberParameter } from './actionParameter';
+import { defineAction, definePowerActions, type CatalogAction } from './catalogAction';
 
 const FEATURES = ENTITY_FEATURES.climate;
 

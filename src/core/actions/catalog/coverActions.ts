@@ -1,6 +1,7 @@
 import { ENTITY_FEATURES, hasFeatures } from '../../hub/entityAttributes';
 import type { HubEntity } from '../../hub/hubEntity';
-import { defineAction, definePercentParameter, type CatalogAction } from './catalogAction';
+import { definePercentParameter } from './actionParameter';
+import { defineAction, type CatalogAction } from './catalogAction';
 
 const FEATURES = ENTITY_FEATURES.cover;
 

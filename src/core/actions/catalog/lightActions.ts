@@ -1,13 +1,8 @@
 import { clamp } from '../../clamp';
 import { getNumberAttribute, getStringListAttribute, isDimmable } from '../../hub/entityAttributes';
 import type { HubEntity } from '../../hub/hubEntity';
-import {
-  defineAction,
-  definePercentParameter,
-  definePowerActions,
-  type CatalogAction,
-  type NumberParameter,
-} from './catalogAction';
+import { definePercentParameter, type NumberParameter } from './actionParameter';
+import { defineAction, definePowerActions, type CatalogAction } from './catalogAction';
 
 const KELVIN_INCREMENT = 50;
 const WARM_WHITE_KELVIN = 2_700;

@@ -1,11 +1,7 @@
 import { ENTITY_FEATURES, getStringListAttribute, hasFeatures } from '../../hub/entityAttributes';
 import type { HubEntity } from '../../hub/hubEntity';
-import {
-  defineAction,
-  definePercentParameter,
-  definePowerActions,
-  type CatalogAction,
-} from './catalogAction';
+import { definePercentParameter } from './actionParameter';
+import { defineAction, definePowerActions, type CatalogAction } from './catalogAction';
 
 const FEATURES = ENTITY_FEATURES.mediaPlayer;
 

@@ -1,0 +1,59 @@
+import { getEntityDomain, type Device } from '../model/device';
+import type { Home } from '../model/home';
+import { normalizeSearchText } from '../text/normalizeSearchText';
+import { truncateName } from '../text/truncateName';
+import { findRequiredEntityDomain } from './entityLinks';
+import type { HubEntity } from './hubEntity';
+
+export interface RelinkProposal {
+  device: Device;
+  /** Null when the hub has no single match for device. */
+  entity: HubEntity | null;
+}
+
+function getNameKey(entityDomain: string, name: string): string {
+  return `${entityDomain} ${normalizeSearchText(truncateName(name))}`;
+}
+
+/** Indexes the entities that have one of nameKeys. A key that several share maps to null. */
+function indexByUniqueName(
+  entities: HubEntity[],
+  nameKeys: Set<string>,
+): Map<string, HubEntity | null> {
+  const entitiesByName = new Map<string, HubEntity | null>();
+  for (const entity of entities) {
+    const nameKey = getNameKey(getEntityDomain(entity.entityId), entity.name);
+    if (nameKeys.has(nameKey)) {
+      entitiesByName.set(nameKey, entitiesByName.has(nameKey) ? null : entity);
+    }
+  }
+  return entitiesByName;
+}
+
+/**
+ * Lists the devices that have no entity or whose entity is not among entities. The match is the
+ * device's last entity on a real hub, else the only unused entity with its name and domain.
+ */
+export function listRelinkProposals(home: Home, entities: HubEntity[]): RelinkProposal[] {
+  const linkedIds = new Set(home.devices.map((device) => device.entityId));
+  const lastHubEntityIds = new Set(home.devices.map((device) => device.lastHubEntityId));
+  const entitiesById = new Map<string | null, HubEntity>(
+    entities
+      .filter(({ entityId }) => linkedIds.has(entityId) || lastHubEntityIds.has(entityId))
+      .map((entity) => [entity.entityId, entity]),
+  );
+  const unlinkedDevices = home.devices.filter((device) => !entitiesById.has(device.entityId));
+
+  const getDeviceNameKey = (device: Device): string =>
+    getNameKey(findRequiredEntityDomain(home, device) ?? '', device.name);
+  const entitiesByName = indexByUniqueName(
+    entities.filter(({ entityId }) => !linkedIds.has(entityId) && !lastHubEntityIds.has(entityId)),
+    new Set(unlinkedDevices.map(getDeviceNameKey)),
+  );
+
+  return unlinkedDevices.map((device) => {
+    const entity =
+      entitiesById.get(device.lastHubEntityId) ?? entitiesByName.get(getDeviceNameKey(device));
+    return { device, entity: entity ?? null };
+  });
+}
