@@ -1,29 +1,16 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EditorScreen } from '../../components/EditorScreen';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
-import { useHaptics } from '../../components/useHaptics';
-import { findRequiredEntityDomain, relinkDevices } from '../../core/hub/entityLinks';
-import { listRelinkProposals, type RelinkProposal } from '../../core/hub/relinkProposals';
-import type { Device } from '../../core/model/device';
+import { listRelinkProposals } from '../../core/hub/relinkProposals';
 import { resetToRooms } from '../common/resetToRooms';
-import { useIsDemo } from '../common/useIsDemo';
-import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { EntityListSkeleton } from '../entities/EntityListSkeleton';
 import { EntityLoadError } from '../entities/EntityLoadError';
-import { EntityPickerSheet } from '../entities/EntityPickerSheet';
 import { useHubEntities } from '../entities/useHubEntities';
 import { useEntityStore, useHomeStore } from '../runtime/PhoneRuntimeContext';
-import { RelinkList } from './RelinkList';
-
-function openDeviceImport(): void {
-  router.push('/import');
-}
+import { RelinkEditor } from './RelinkEditor';
 
 export function RelinkScreen(): ReactElement {
   const { t } = useTranslation();
@@ -52,73 +39,10 @@ export function RelinkScreen(): ReactElement {
           title={t('hub.relink.complete.title')}
           message={t('hub.relink.complete.message')}
           action={{ label: t('common.done'), onPress: resetToRooms }}
-          secondaryAction={{ label: t('deviceImport.title'), onPress: openDeviceImport }}
-        />
-      )}
-    </EditorScreen>
-  );
-}
-
-function RelinkEditor({ proposals }: { proposals: RelinkProposal[] }): ReactElement {
-  const { t } = useTranslation();
-  const playHaptic = useHaptics();
-  const runWrite = useRetryableWrite();
-  const { home, updateHome } = useHomeStore((state) => state);
-  const isDemo = useIsDemo();
-  const [pickerDevice, setPickerDevice] = useState<Device | null>(null);
-  const [relinkedCount, setRelinkedCount] = useState(0);
-  const matches = proposals.filter(({ entity }) => entity !== null);
-
-  function applyLinks(links: RelinkProposal[]): void {
-    void runWrite(() => {
-      const result = updateHome((currentHome) => relinkDevices(currentHome, links, { isDemo }));
-      if (result.ok) {
-        playHaptic('success');
-        setRelinkedCount(relinkedCount + links.length);
-      }
-      return result;
-    });
-  }
-
-  const footer = (
-    <>
-      {relinkedCount > 0 && (
-        <Notice tone="success" message={t('hub.relink.applied', { count: relinkedCount })} />
-      )}
-      {matches.length > 0 ? (
-        <Button
-          size="large"
-          label={t('hub.relink.apply', { count: matches.length })}
-          onPress={() => applyLinks(matches)}
-        />
-      ) : (
-        <Button size="large" variant="secondary" label={t('common.done')} onPress={resetToRooms} />
-      )}
-    </>
-  );
-
-  return (
-    <EditorScreen
-      title={t('hub.relink.title')}
-      subtitle={t('hub.relink.pending', { count: proposals.length })}
-      isScrollable={false}
-      actions={
-        <IconButton
-          icon="download-outline"
-          label={t('deviceImport.title')}
-          onPress={openDeviceImport}
-        />
-      }
-      footer={footer}
-    >
-      <RelinkList proposals={proposals} onDevicePress={setPickerDevice} />
-      {pickerDevice && (
-        <EntityPickerSheet
-          isOpen
-          selectedEntityId={null}
-          entityDomain={findRequiredEntityDomain(home, pickerDevice)}
-          onSelect={(entity) => applyLinks([{ device: pickerDevice, entity }])}
-          onClose={() => setPickerDevice(null)}
+          secondaryAction={{
+            label: t('deviceImport.title'),
+            onPress: () => router.push('/import'),
+          }}
         />
       )}
     </EditorScreen>

@@ -2,16 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { DeviceIcon } from '../../components/DeviceIcon';
 import { EditorScreen } from '../../components/EditorScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigateBack';
 import { Notice } from '../../components/Notice';
-import { RowContent } from '../../components/RowContent';
 import { moveDevice } from '../../core/home/deviceEdits';
 import type { Device } from '../../core/model/device';
 import { listUnassignedDevices } from '../../core/model/homeQueries';
@@ -19,6 +15,7 @@ import { SCREEN_GUTTER } from '../../theme/tokens';
 import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { RoomPickerSheet } from './RoomPickerSheet';
+import { UnassignedRow } from './UnassignedRow';
 
 export function UnassignedScreen(): ReactElement {
   const { t } = useTranslation();
@@ -86,47 +83,5 @@ function AddRoomNotice(): ReactElement {
         action={{ label: t('rooms.addRoom'), onPress: () => router.push('/rooms/new') }}
       />
     </View>
-  );
-}
-
-interface UnassignedRowProps {
-  device: Device;
-  onAssign?: () => void;
-}
-
-function UnassignedRow({ device, onAssign }: UnassignedRowProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Card isPadded={false} className="mb-2 flex-row items-center pr-2.5">
-      <Pressable
-        role="button"
-        aria-label={device.name}
-        onPress={() => router.push(`/devices/${device.id}`)}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 pr-2 active:opacity-pressed"
-      >
-        <RowContent
-          icon={
-            <DeviceIcon
-              entityId={device.entityId}
-              domain={device.domain}
-              deviceClass={device.deviceClass}
-              tone="primary"
-            />
-          }
-          title={device.name}
-          caption={device.entityId ?? t('devices.status.noEntity')}
-          captionFont={device.entityId === null ? 'regular' : 'mono'}
-        />
-      </Pressable>
-      {onAssign && (
-        <Button
-          label={t('rooms.unassigned.assign')}
-          aria-label={t('rooms.unassigned.assignDevice', { name: device.name })}
-          variant="accent"
-          size="small"
-          onPress={onAssign}
-        />
-      )}
-    </Card>
   );
 }

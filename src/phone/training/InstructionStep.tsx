@@ -1,17 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { deleteProfile } from '../../core/home/profileEdits';
 import { findProfile } from '../../core/model/homeQueries';
 import type { GestureKind } from '../../core/model/trigger';
 import { listTrainingPrompts } from '../../core/training/trainingPlan';
-import { useRetryableWrite } from '../common/WriteRetryProvider';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
+import { DeleteProfileButton } from './DeleteProfileButton';
 import { GestureAnimation } from './GestureAnimation';
 import { TrainingFrame } from './TrainingFrame';
 
@@ -38,7 +36,7 @@ export function InstructionStep({ kind, onStart }: InstructionStepProps): ReactE
       <GestureAnimation kind={kind} />
       <Tip icon="locate-outline" text={t('training.instruction.poseTip')} />
       <Tip icon="watch-outline" text={countTip} />
-      {profile && <ResetProfileButton kind={kind} />}
+      {profile && <DeleteProfileButton kind={kind} />}
     </TrainingFrame>
   );
 }
@@ -51,37 +49,5 @@ function Tip({ icon, text }: { icon: IconName; text: string }): ReactElement {
         {text}
       </Text>
     </View>
-  );
-}
-
-function ResetProfileButton({ kind }: { kind: GestureKind }): ReactElement {
-  const { t } = useTranslation();
-  const updateHome = useHomeStore((state) => state.updateHome);
-  const runWrite = useRetryableWrite();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function resetProfile(): void {
-    setIsConfirming(false);
-    void runWrite(() => updateHome((home) => deleteProfile(home, kind)));
-  }
-
-  return (
-    <>
-      <Button
-        label={t('training.reset.button')}
-        variant="text"
-        className="mt-2"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        isDestructive
-        title={t('training.reset.title')}
-        message={t('training.reset.message')}
-        confirmLabel={t('training.reset.confirm')}
-        onConfirm={resetProfile}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
   );
 }
