@@ -1,10 +1,13 @@
 export const practice = {
   title: 'Practice',
   subtitle: 'Nothing is sent to your hub',
-  rowCaption: 'See why each attempt counts or not',
+  tileCaption: 'Check your gestures',
   attempts: 'Attempts',
   score: '{{countedCount}} of {{attemptCount}} counted',
-  empty: 'Point at a device and make any gesture.',
+  empty: {
+    title: 'Point and try a gesture',
+    message: 'Tino shows whether each attempt counted, and if not, why.',
+  },
   verdicts: {
     counted: 'Counted for {{deviceName}}',
     recognized: 'Recognized',
@@ -23,7 +26,7 @@ export const practice = {
     arm_moving: 'Arm still moving',
     wrong_shape: 'Looked like another movement',
     wrist_turned: 'Wrist turned too far',
-    no_return: 'Turn back straight away',
+    no_return: 'Turn back right away',
     outside_window: 'Second snap too early or too late',
   },
   share: {

@@ -4,8 +4,6 @@ export const training = {
   intro: 'Gestures work untrained. Training fits them to you.',
   trainedOn: 'Trained {{date}}',
   unreliable: 'May be unreliable · {{date}}',
-  usesDefaults: 'Uses the defaults',
-  practiceSection: 'Check your gestures',
   units: {
     acceleration: '{{value}} m/s²',
     window: '{{min}}–{{max}} ms',
@@ -15,12 +13,12 @@ export const training = {
     stepLabel: 'How to',
     start: 'Start recording',
     poseTip: 'Point straight ahead and hold still for a moment before each one.',
-    countTip: 'The watch records {{sampleCount}}. Pause for a second between them.',
+    countTip: 'Do it {{sampleCount}} times, with a second’s pause in between.',
     snapCountTip:
       'Snap 10 times, about once a second. Then the watch asks for 10 other movements to ignore.',
     snap: {
       title: 'Snap your fingers',
-      description: 'Snap with the hand that wears the watch. It feels the jolt, not the sound.',
+      description: 'Use your watch hand. The watch feels the jolt, not the sound.',
     },
     double_snap: {
       title: 'Snap twice',
@@ -36,7 +34,7 @@ export const training = {
     },
     rotate: {
       title: 'Rotate your wrist',
-      description: 'Twist it out and straight back, fast, as if trying a door knob.',
+      description: 'Twist it out and straight back, fast, as if trying a doorknob.',
     },
   },
   reset: {
@@ -56,7 +54,7 @@ export const training = {
   result: {
     stepLabel: 'Result',
     quality: 'Quality',
-    threshold: 'Counts from',
+    threshold: 'Counts above',
     window: 'Timing window',
     recordAgain: 'Record again',
     snaps: 'Snaps',
@@ -69,17 +67,17 @@ export const training = {
       speeds: 'Your movement is consistent',
     },
     unreliableTitle: 'This could be better',
-    summary: 'Tino recognizes {{recognizedCount}} of the {{attemptCount}} that you recorded.',
+    summary: 'Tino recognizes {{recognizedCount}} of your {{attemptCount}} attempts.',
     warningTitle: 'Detection may be unreliable',
     warnings: {
       peaks: 'Your snaps and your other movements look alike. Snap harder, with your arm still.',
-      gaps: 'The timing leaves little room for a faster or slower pair. Record again, as you would on any day.',
+      gaps: 'The timing leaves little room for a faster or slower pair. Record again at your natural pace.',
       speeds: 'The movements differed from each other. Make each one equally quick and short.',
     },
   },
   retry: {
     title: 'Not enough to go on',
-    emptyTitle: 'Nothing was changed',
+    noticeTitle: 'Nothing was changed',
     double_snap: 'Tino needs at least {{minCount}} pairs with both snaps less than 0.8 s apart.',
     other: 'Tino needs at least {{minCount}} clear gestures. Hold still before each one.',
   },

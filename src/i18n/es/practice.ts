@@ -3,10 +3,13 @@ import type { practice as english } from '../en/practice';
 export const practice: typeof english = {
   title: 'Práctica',
   subtitle: 'No se envía nada a tu hub',
-  rowCaption: 'Mira por qué cuenta o no cada intento',
+  tileCaption: 'Prueba tus gestos',
   attempts: 'Intentos',
   score: 'Válidos: {{countedCount}} de {{attemptCount}}',
-  empty: 'Apunta a un dispositivo y haz cualquier gesto.',
+  empty: {
+    title: 'Apunta y prueba un gesto',
+    message: 'Tino te dice si cada intento es válido y, si no, por qué.',
+  },
   verdicts: {
     counted: 'Válido para {{deviceName}}',
     recognized: 'Reconocido',
@@ -31,6 +34,6 @@ export const practice: typeof english = {
   share: {
     button: 'Compartir grabación',
     unreachable: 'La grabación está en el reloj. Acércalo, abre Tino en él y vuelve a intentarlo.',
-    share_failed: 'No se pudo compartir la grabación. Comprueba que el teléfono tiene espacio.',
+    share_failed: 'No se pudo compartir la grabación. Comprueba que el teléfono tenga espacio.',
   },
 };

@@ -4,10 +4,8 @@ export const training: typeof english = {
   title: 'Entrenamiento',
   subtitle: '{{trainedCount}} de {{gestureCount}} gestos entrenados',
   intro: 'Todos los gestos funcionan sin entrenar. Al entrenarlos se adaptan a cómo te mueves.',
-  trainedOn: 'Entrenado el {{date}}',
+  trainedOn: 'Entrenado: {{date}}',
   unreliable: 'Puede fallar · {{date}}',
-  usesDefaults: 'Valores iniciales',
-  practiceSection: 'Comprueba tus gestos',
   units: {
     acceleration: '{{value}} m/s²',
     window: '{{min}}–{{max}} ms',
@@ -16,13 +14,13 @@ export const training: typeof english = {
   instruction: {
     stepLabel: 'Cómo se hace',
     start: 'Empezar a grabar',
-    poseTip: 'Apunta al frente y no te muevas durante un instante antes de cada uno.',
-    countTip: 'El reloj graba {{sampleCount}}. Espera un segundo entre uno y otro.',
+    poseTip: 'Apunta al frente y deja el brazo quieto un instante antes de cada gesto.',
+    countTip: 'Hazlo {{sampleCount}} veces, con un segundo de pausa entre una y otra.',
     snapCountTip:
-      'Chasquea 10 veces, una por segundo. Luego el reloj te pide otros 10 movimientos que ignorar.',
+      'Chasquea 10 veces, una por segundo. Luego el reloj te pide 10 movimientos que debe ignorar.',
     snap: {
       title: 'Chasquea los dedos',
-      description: 'Hazlo con la mano del reloj: nota el golpe, no el sonido.',
+      description: 'Usa la mano del reloj. Tino detecta la vibración, no el sonido.',
     },
     double_snap: {
       title: 'Chasquea dos veces',
@@ -71,7 +69,7 @@ export const training: typeof english = {
       speeds: 'Tu movimiento es constante',
     },
     unreliableTitle: 'Se puede mejorar',
-    summary: 'Tino reconoce {{recognizedCount}} de los {{attemptCount}} que has grabado.',
+    summary: 'Tino reconoce {{recognizedCount}} de tus {{attemptCount}} intentos.',
     warningTitle: 'La detección puede fallar',
     warnings: {
       peaks:
@@ -82,7 +80,7 @@ export const training: typeof english = {
   },
   retry: {
     title: 'Faltan muestras',
-    emptyTitle: 'No se ha cambiado nada',
+    noticeTitle: 'No se ha cambiado nada',
     double_snap: 'Tino necesita al menos {{minCount}} pares con menos de 0,8 s entre chasquidos.',
     other: 'Tino necesita al menos {{minCount}} gestos claros. No te muevas antes de cada uno.',
   },

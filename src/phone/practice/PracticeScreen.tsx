@@ -15,6 +15,7 @@ import { Compass } from '../compass/Compass';
 import { CompassLegend } from '../compass/CompassLegend';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
 import { AttemptRow } from './AttemptRow';
+import { PracticePrompt } from './PracticePrompt';
 import { ShareRecordingButton } from './ShareRecordingButton';
 
 const MAX_VISIBLE_ATTEMPT_COUNT = 20;
@@ -55,25 +56,28 @@ export function PracticeScreen(): ReactElement {
         />
         <CompassLegend devices={devices} />
       </Card>
-      {hasRecording && (
+      {status === 'recording' && rows.length === 0 && <PracticePrompt />}
+      {rows.length > 0 && (
         <SectionHeader
           title={t('practice.attempts')}
           trailing={
-            rows.length > 0 && (
-              <Text variant="caption" font="mono" tone="muted">
-                {t('practice.score', { countedCount, attemptCount: rows.length })}
-              </Text>
-            )
+            <Text variant="caption" font="mono" tone="muted">
+              {t('practice.score', { countedCount, attemptCount: rows.length })}
+            </Text>
           }
         />
       )}
-      <View aria-live="polite">
-        {hasRecording && rows.length === 0 && <Text tone="muted">{t('practice.empty')}</Text>}
+      <View aria-live="polite" collapsable={false}>
         {rows
           .slice(-MAX_VISIBLE_ATTEMPT_COUNT)
           .reverse()
           .map(({ index, kind, verdict }) => (
-            <AttemptRow key={index} kind={kind} verdict={verdict} />
+            <AttemptRow
+              key={index}
+              kind={kind}
+              verdict={verdict}
+              isLatest={index === rows.length - 1}
+            />
           ))}
       </View>
     </EditorScreen>

@@ -39,9 +39,15 @@ export function BarChart({ groups, limits = [] }: BarChartProps): ReactElement {
             {values.map((value, index) => (
               <View
                 key={index}
-                className={`max-w-4 flex-1 rounded-full ${getBarClassName(value, isMuted)}`}
-                style={{ height: Math.max(MIN_BAR_HEIGHT, (value ?? 0) * scale) }}
-              />
+                className="h-full max-w-4 flex-1 justify-end rounded-full bg-surface-raised"
+              >
+                {value !== null && (
+                  <View
+                    className={`rounded-full ${isMuted ? 'bg-foreground-subtle' : 'bg-primary'}`}
+                    style={{ height: Math.max(MIN_BAR_HEIGHT, value * scale) }}
+                  />
+                )}
+              </View>
             ))}
           </View>
           <Text variant="caption" tone="muted">
@@ -74,9 +80,4 @@ export function BarChart({ groups, limits = [] }: BarChartProps): ReactElement {
       </View>
     </View>
   );
-}
-
-function getBarClassName(value: number | null, isMuted = false): string {
-  if (value === null) return 'bg-outline';
-  return isMuted ? 'bg-foreground-subtle' : 'bg-primary';
 }

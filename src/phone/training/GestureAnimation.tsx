@@ -8,10 +8,12 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
 
 import { Card } from '../../components/Card';
 import { TriggerIcon } from '../../components/TriggerIcon';
 import type { GestureKind } from '../../core/model/trigger';
+import { Beam } from '../common/Beam';
 import { PointingArm } from './PointingArm';
 
 const LOOP_DURATION_MS = 2_200;
@@ -58,14 +60,23 @@ export function GestureAnimation({ kind }: { kind: GestureKind }): ReactElement 
   });
 
   return (
-    <Card aria-hidden isPadded={false} className="h-44 flex-row items-center overflow-hidden">
+    <Card
+      aria-hidden
+      isPadded={false}
+      className="max-h-72 min-h-40 grow flex-row items-center overflow-hidden"
+    >
       <Animated.View style={[{ marginLeft: -16, transformOrigin: 'left center' }, armStyle]}>
         <PointingArm />
       </Animated.View>
-      <View className="flex-1 items-center pb-8">
-        <Animated.View style={iconStyle}>
-          <TriggerIcon trigger={kind} size={48} />
-        </Animated.View>
+      <View className="mb-8">
+        <Svg width={92} height={112} viewBox="-6 -56 92 112">
+          <Beam headingDeg={90} sweepDeg={70} radius={80} dotRadius={2.5} />
+        </Svg>
+        <View className="absolute inset-y-0 right-4 justify-center">
+          <Animated.View style={iconStyle}>
+            <TriggerIcon trigger={kind} size={34} tone="default" />
+          </Animated.View>
+        </View>
       </View>
     </Card>
   );

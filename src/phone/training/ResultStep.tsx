@@ -49,10 +49,15 @@ export function ResultStep({ result, onRestart }: ResultStepProps): ReactElement
       description={t('training.result.summary', { recognizedCount, attemptCount })}
       footer={
         <>
-          <Button label={t('common.save')} size="large" onPress={() => runWrite(saveProfile)} />
+          <Button
+            label={t('common.save')}
+            variant={isReliable ? 'primary' : 'secondary'}
+            size="large"
+            onPress={() => runWrite(saveProfile)}
+          />
           <Button
             label={t('training.result.recordAgain')}
-            variant="secondary"
+            variant={isReliable ? 'secondary' : 'primary'}
             size="large"
             onPress={onRestart}
           />

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { LargeTitleScreen } from '../../components/LargeTitleScreen';
-import { NavigationRow } from '../../components/NavigationRow';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { findProfile } from '../../core/model/homeQueries';
 import { GESTURE_KINDS } from '../../core/model/trigger';
 import { useHomeStore } from '../runtime/PhoneRuntimeContext';
-import { GestureRow } from './GestureRow';
+import { GestureTile } from './GestureTile';
+import { TrainingTile } from './TrainingTile';
 
 export function TrainingScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,19 +24,28 @@ export function TrainingScreen(): ReactElement {
         gestureCount: GESTURE_KINDS.length,
       })}
     >
-      {GESTURE_KINDS.map((kind) => (
-        <GestureRow key={kind} kind={kind} profile={findProfile(profiles, kind)} />
-      ))}
-      <Text variant="caption" tone="muted" className="px-1">
+      <View className="flex-row flex-wrap gap-2">
+        {GESTURE_KINDS.map((kind) => (
+          <GestureTile
+            key={kind}
+            kind={kind}
+            profile={profiles.find((profile) => profile.kind === kind)}
+          />
+        ))}
+        <TrainingTile
+          icon={
+            <View className="h-14 w-14 items-center justify-center rounded-full bg-primary">
+              <Icon name="locate-outline" size={28} tone="onPrimary" />
+            </View>
+          }
+          title={t('practice.title')}
+          caption={t('practice.tileCaption')}
+          onPress={() => router.navigate('/practice')}
+        />
+      </View>
+      <Text variant="caption" tone="muted" className="px-4 pt-1 text-center">
         {t('training.intro')}
       </Text>
-      <SectionHeader title={t('training.practiceSection')} />
-      <NavigationRow
-        icon="locate-outline"
-        title={t('practice.title')}
-        caption={t('practice.rowCaption')}
-        onPress={() => router.navigate('/practice')}
-      />
     </LargeTitleScreen>
   );
 }
