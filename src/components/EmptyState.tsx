@@ -31,12 +31,14 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center p-4">
       {typeof icon === 'string' ? <RingedIcon name={icon} tone={tone} /> : icon}
-      <Text role="heading" variant="title" className="mt-4 text-center">
-        {title}
-      </Text>
-      <Text tone="muted" className="mt-1.5 max-w-80 text-center">
-        {message}
-      </Text>
+      <View aria-live="polite" collapsable={false} className="items-center">
+        <Text role="heading" variant="title" className="mt-4 text-center">
+          {title}
+        </Text>
+        <Text tone="muted" className="mt-1.5 max-w-80 text-center">
+          {message}
+        </Text>
+      </View>
       {(action || secondaryAction) && (
         <View className="mt-5 min-w-52 max-w-full gap-1">
           {action && <Button {...action} />}

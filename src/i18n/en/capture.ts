@@ -16,11 +16,11 @@ export const capture = {
     },
     unreachable: {
       title: 'Watch unreachable',
-      message: 'Bring it close and check that Bluetooth is on. This starts by itself.',
+      message: 'Bring it closer and check Bluetooth. Tino starts as soon as it connects.',
     },
     open_watch: {
       title: 'Open Tino on your watch',
-      message: 'This continues as soon as it opens.',
+      message: 'Tino picks up here as soon as the watch app is open.',
     },
     link_lost: {
       title: 'Connection to the watch lost',
@@ -28,7 +28,7 @@ export const capture = {
     },
     lower_arm: {
       title: 'Lower your arm',
-      message: 'Let it hang until the watch vibrates. It learns once how you wear it.',
+      message: 'Let it hang until the watch vibrates, so Tino learns how you wear it.',
     },
     countdown: {
       title: 'Get ready',
@@ -36,15 +36,15 @@ export const capture = {
     },
     recording: {
       title: 'Hold still',
-      message: 'The watch vibrates when it has the direction.',
+      message: 'Keep pointing until the watch vibrates. Then it has the direction.',
     },
     done: {
       title: 'Got it',
       message: 'You can lower your arm.',
     },
     cancelled: {
-      title: 'Cancelled on the watch',
-      message: 'Start again whenever you are ready.',
+      title: 'Canceled on the watch',
+      message: 'Start again whenever you’re ready.',
     },
     timed_out: {
       title: 'That took too long',

@@ -14,15 +14,15 @@ export const capture: typeof english = {
     },
     no_watch: {
       title: 'No hay un reloj con Tino',
-      message: 'Vincula un reloj Wear OS con este teléfono e instala Tino en él.',
+      message: 'Empareja un reloj Wear OS con este teléfono e instala Tino en él.',
     },
     unreachable: {
       title: 'Reloj fuera de alcance',
-      message: 'Acércalo y comprueba que el Bluetooth esté activado. Empezará solo.',
+      message: 'Acércalo y revisa el Bluetooth. Tino empezará en cuanto se conecte.',
     },
     open_watch: {
       title: 'Abre Tino en el reloj',
-      message: 'Continuará en cuanto lo abras.',
+      message: 'Seguirás desde aquí en cuanto la app del reloj esté abierta.',
     },
     link_lost: {
       title: 'Se perdió la conexión con el reloj',
@@ -38,7 +38,7 @@ export const capture: typeof english = {
     },
     recording: {
       title: 'No te muevas',
-      message: 'El reloj vibrará cuando tenga la dirección.',
+      message: 'Sigue apuntando hasta que el reloj vibre: ya tendrá la dirección.',
     },
     done: {
       title: 'Ya está',
@@ -63,7 +63,7 @@ export const capture: typeof english = {
     },
   },
   watch: {
-    aimHint: 'Señálalo',
+    aimHint: 'Apunta hacia allí',
     lowerArm: 'Baja el brazo',
     lowerArmHint: 'Déjalo colgar hasta que vibre',
     getReady: 'Prepárate',
@@ -72,13 +72,13 @@ export const capture: typeof english = {
     practice: 'Práctica',
     practiceHint: 'Prueba cualquier gesto.\nNo se envía nada.',
     recognized: 'Reconocido',
-    missed: 'No contó',
+    missed: 'No válido',
     doneHint: 'Mira el teléfono',
     tryAgainHint: 'Empieza de nuevo en el teléfono',
     timedOutHint: 'Toca para empezar',
     disconnected: 'Teléfono desconectado',
     disconnectedHint: 'Acércate a él',
-    unavailable: 'Sensores no disponibles',
+    unavailable: 'Sin sensores',
     prompts: {
       snap: { title: 'Apunta y chasquea', hint: 'Con la mano del reloj' },
       double_snap: { title: 'Chasquea dos veces', hint: 'A tu ritmo' },

@@ -2,39 +2,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
 import type { Direction } from '../../core/model/zone';
 import { roundBearingDeg } from '../../core/pointing/angles';
 import { useFormatters } from '../../i18n/useFormatters';
+import { AngleDial } from './AngleDial';
 
-/** The watch's live heading and pitch. direction is null until the first one arrives. */
-export function DirectionReadout({ direction }: { direction: Direction | null }): ReactElement {
+/** The pitch dial is a side view in which a level arm points to the right. */
+const LEVEL_MARKER_DEG = 90;
+
+/** The watch's live heading and pitch. */
+export function DirectionReadout({ direction }: { direction: Direction }): ReactElement {
   const { t } = useTranslation();
   const { formatDegrees, formatSignedDegrees } = useFormatters();
-  const readings = [
-    {
-      label: t('capture.pointNow.heading'),
-      value: direction && formatDegrees(roundBearingDeg(direction.headingDeg)),
-    },
-    {
-      label: t('capture.pointNow.tilt'),
-      value: direction && formatSignedDegrees(direction.pitchDeg),
-    },
-  ];
+  const { headingDeg, pitchDeg } = direction;
 
   return (
-    <View className="flex-row gap-2">
-      {readings.map(({ label, value }) => (
-        <Card key={label} className="flex-1 items-center gap-1">
-          <Text variant="overline" tone="subtle">
-            {label}
-          </Text>
-          <Text variant="display" font="mono" tone={value ? 'default' : 'subtle'}>
-            {value ?? '–'}
-          </Text>
-        </Card>
-      ))}
+    <View className="flex-row gap-6">
+      <AngleDial
+        label={t('capture.pointNow.heading')}
+        valueText={formatDegrees(roundBearingDeg(headingDeg))}
+        markerDeg={headingDeg}
+      />
+      <AngleDial
+        label={t('capture.pointNow.tilt')}
+        valueText={formatSignedDegrees(pitchDeg)}
+        markerDeg={LEVEL_MARKER_DEG - pitchDeg}
+      />
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '../../components/EmptyState';
 import { Sheet } from '../../components/Sheet';
 import { useHaptics } from '../../components/useHaptics';
-import { isMeasuring } from '../../core/capture/captureStatus';
+import { isCaptureFailure, isMeasuring } from '../../core/capture/captureStatus';
 import type { Direction } from '../../core/model/zone';
-import { CaptureStatus } from './CaptureStatus';
+import { CAPTURE_STATUS_STYLES } from './captureStatusStyles';
 import { DirectionReadout } from './DirectionReadout';
 import {
   useDirectionCapture,
@@ -53,11 +54,19 @@ function PointNowContent({
       onClose();
     },
   });
+  const { icon, tone } = CAPTURE_STATUS_STYLES[status];
 
   return (
-    <>
-      <DirectionReadout direction={isMeasuring(status) ? liveDirection : null} />
-      <CaptureStatus status={status} onRetry={restart} />
-    </>
+    <EmptyState
+      icon={
+        isMeasuring(status) && liveDirection ? <DirectionReadout direction={liveDirection} /> : icon
+      }
+      tone={tone}
+      title={t(`capture.status.${status}.title`)}
+      message={t(`capture.status.${status}.message`)}
+      action={
+        isCaptureFailure(status) ? { label: t('common.tryAgain'), onPress: restart } : undefined
+      }
+    />
   );
 }
