@@ -1,18 +1,18 @@
 export const backup = {
   title: 'Backup and restore',
+  onThisPhone: 'On this phone',
   save: {
-    heading: 'On this phone',
+    heading: 'Back up your home',
     description:
       'One file holds your rooms, positions, devices, actions and training. Your hub token is never in it.',
     action: 'Save backup',
     failed: 'Couldn’t share the file. Free up space on your phone and try again.',
   },
   restore: {
-    heading: 'Restore',
+    heading: 'Restore your home',
     chooseFile: 'Choose a backup file',
     description:
       'Bring back your rooms, devices and training from a file. You’ll see what’s in it before anything changes.',
-    emptyHomeTitle: 'Restore your home',
     chooseAnotherFile: 'Choose another file',
     failedTitle: 'Nothing was restored',
     doneTitle: 'Backup restored',
@@ -24,7 +24,7 @@ export const backup = {
     createdAt: 'Saved {{date}}, {{time}}',
     unassigned: 'Unassigned',
     noDevices: 'No devices',
-    replaces: 'It replaces every room, device, action and trained gesture on this phone.',
+    replaces: 'Restoring replaces every room, device, action and trained gesture on this phone.',
     fromDemo:
       'This backup was made in demo mode, so you’ll need to relink its devices to your hub.',
     intoDemo: 'Demo mode is on, so these devices are simulated until you leave it and relink them.',

@@ -2,19 +2,19 @@ import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
   title: 'Copia de seguridad',
+  onThisPhone: 'En este teléfono',
   save: {
-    heading: 'En este teléfono',
+    heading: 'Haz una copia de tu casa',
     description:
       'Un solo archivo guarda tus habitaciones, posiciones, dispositivos, acciones y entrenamiento. Nunca incluye el token del hub.',
     action: 'Guardar una copia',
     failed: 'No se pudo compartir el archivo. Libera espacio en el teléfono y vuelve a intentarlo.',
   },
   restore: {
-    heading: 'Restaurar',
+    heading: 'Restaura tu casa',
     chooseFile: 'Elegir una copia',
     description:
       'Recupera tus habitaciones, dispositivos y entrenamiento desde un archivo. Verás qué contiene antes de que cambie nada.',
-    emptyHomeTitle: 'Restaura tu casa',
     chooseAnotherFile: 'Elegir otro archivo',
     failedTitle: 'No se restauró nada',
     doneTitle: 'Copia restaurada',

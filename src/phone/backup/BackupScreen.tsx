@@ -6,7 +6,6 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
 import { countRecords } from '../../core/model/homeQueries';
 import { RecordCountGrid } from '../common/RecordCountGrid';
 import { resetToRooms } from '../common/resetToRooms';
@@ -60,35 +59,37 @@ export function BackupScreen(): ReactElement {
     >
       {hasRecords ? (
         <>
-          <SectionHeader title={t('backup.save.heading')} />
-          <RecordCountGrid counts={countRecords(home)} />
-          <Text variant="label" tone="muted" className="py-1">
-            {t('backup.save.description')}
-          </Text>
-          <Button
-            label={t('backup.save.action')}
+          <BackupActionCard
             icon="share-outline"
-            isLoading={shareStatus === 'sharing'}
-            onPress={saveBackup}
-          />
-          {shareStatus === 'failed' && <Notice tone="error" message={t('backup.save.failed')} />}
-
-          <SectionHeader title={t('backup.restore.heading')} />
-          <Text variant="label" tone="muted" className="pb-1">
-            {t('backup.restore.description')}
-          </Text>
-          <Button
-            label={t('backup.restore.chooseFile')}
+            title={t('backup.save.heading')}
+            description={t('backup.save.description')}
+          >
+            {shareStatus === 'failed' && <Notice tone="error" message={t('backup.save.failed')} />}
+            <Button
+              label={t('backup.save.action')}
+              isLoading={shareStatus === 'sharing'}
+              onPress={saveBackup}
+            />
+          </BackupActionCard>
+          <BackupActionCard
             icon="folder-open-outline"
-            variant="secondary"
-            isLoading={restoreState.phase === 'reading'}
-            onPress={pickBackup}
-          />
+            title={t('backup.restore.heading')}
+            description={t('backup.restore.description')}
+          >
+            <Button
+              label={t('backup.restore.chooseFile')}
+              variant="tonal"
+              isLoading={restoreState.phase === 'reading'}
+              onPress={pickBackup}
+            />
+          </BackupActionCard>
+          <SectionHeader title={t('backup.onThisPhone')} />
+          <RecordCountGrid counts={countRecords(home)} />
         </>
       ) : (
         <EmptyState
           icon="archive-outline"
-          title={t('backup.restore.emptyHomeTitle')}
+          title={t('backup.restore.heading')}
           message={t('backup.restore.description')}
           action={{
             label: t('backup.restore.chooseFile'),
