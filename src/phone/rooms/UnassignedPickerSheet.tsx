@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
@@ -8,6 +9,10 @@ import { DeviceIcon } from '../../components/DeviceIcon';
 import { RowContent } from '../../components/RowContent';
 import { Sheet } from '../../components/Sheet';
 import type { Device } from '../../core/model/device';
+import { SCREEN_GUTTER } from '../../theme/tokens';
+
+/** A FlashList needs a full-height sheet, which a shorter list would leave mostly empty. */
+const MAX_CONTENT_SIZED_ROW_COUNT = 10;
 
 interface UnassignedPickerSheetProps {
   devices: Device[];
@@ -23,6 +28,7 @@ export function UnassignedPickerSheet({
 }: UnassignedPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const isVirtualized = devices.length > MAX_CONTENT_SIZED_ROW_COUNT;
 
   function setSelected(deviceId: string, isSelected: boolean): void {
     setSelectedIds((ids) =>
@@ -30,11 +36,37 @@ export function UnassignedPickerSheet({
     );
   }
 
+  function renderDevice(device: Device): ReactElement {
+    return (
+      <Checkbox
+        label={device.name}
+        isChecked={selectedIds.includes(device.id)}
+        onChange={(isChecked) => setSelected(device.id, isChecked)}
+        className="py-2"
+      >
+        <RowContent
+          icon={
+            <DeviceIcon
+              entityId={device.entityId}
+              domain={device.domain}
+              deviceClass={device.deviceClass}
+              tone="primary"
+            />
+          }
+          title={device.name}
+          caption={device.entityId ?? undefined}
+          captionFont="mono"
+        />
+      </Checkbox>
+    );
+  }
+
   return (
     <Sheet
       isOpen
-      isFullHeight
+      isFullHeight={isVirtualized}
       title={t('rooms.unassigned.title')}
+      subtitle={t('rooms.unassigned.summary', { count: devices.length })}
       onClose={onClose}
       footer={
         <Button
@@ -45,33 +77,21 @@ export function UnassignedPickerSheet({
         />
       }
     >
-      <FlashList
-        data={devices}
-        extraData={selectedIds}
-        keyExtractor={(device) => device.id}
-        renderItem={({ item: device }) => (
-          <Checkbox
-            label={device.name}
-            isChecked={selectedIds.includes(device.id)}
-            onChange={(isChecked) => setSelected(device.id, isChecked)}
-            className="px-4 py-2"
-          >
-            <RowContent
-              icon={
-                <DeviceIcon
-                  entityId={device.entityId}
-                  domain={device.domain}
-                  deviceClass={device.deviceClass}
-                  tone="primary"
-                />
-              }
-              title={device.name}
-              caption={device.entityId ?? undefined}
-              captionFont="mono"
-            />
-          </Checkbox>
-        )}
-      />
+      {isVirtualized ? (
+        <FlashList
+          data={devices}
+          extraData={selectedIds}
+          keyExtractor={(device) => device.id}
+          renderItem={({ item }) => renderDevice(item)}
+          contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER }}
+        />
+      ) : (
+        <View>
+          {devices.map((device) => (
+            <Fragment key={device.id}>{renderDevice(device)}</Fragment>
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }
