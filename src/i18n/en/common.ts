@@ -22,7 +22,7 @@ export const common = {
   invalidField: 'Not saved. Check “{{field}}”.',
   saveFirst: {
     title: 'Save your changes first?',
-    message: 'The next screen works with what’s saved.',
+    message: 'Your changes need to be saved before you go on.',
     confirm: 'Save and continue',
   },
   numberEntry: {

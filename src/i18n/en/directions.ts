@@ -26,7 +26,7 @@ export const directions = {
     title_zero: 'No directions set',
     title_one: '{{count, number}} direction set',
     title_other: '{{count, number}} directions set',
-    description: 'Fit zones makes each zone as wide as it can be, so your aim can be rougher.',
+    description: '“Fit zones” makes each zone as wide as it can be, so it’s easier to hit.',
     skippedDescription: 'You skipped every device. Redo one, or type its bearing in its editor.',
   },
   empty: {

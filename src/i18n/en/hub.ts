@@ -11,7 +11,7 @@ export const hub = {
   address: {
     label: 'Hub address',
     placeholder: '192.168.1.20:8123',
-    hint: 'The address you open Home Assistant at.',
+    hint: 'The address you use to open Home Assistant.',
     localNameHint: 'Some watches can’t find .local names. Prefer an IP.',
     errors: {
       empty: 'Enter your hub’s address.',
@@ -100,7 +100,7 @@ export const hub = {
   },
   picker: {
     title: 'Choose an entity',
-    sameDomain: 'Of the same kind, to keep its actions',
+    sameDomain: 'One of the same kind keeps its actions',
   },
   relink: {
     title: 'Relink',

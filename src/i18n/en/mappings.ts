@@ -24,11 +24,11 @@ export const mappings = {
     unauthorized: {
       title: 'Check token',
       message: 'The hub no longer accepts your token. You can still edit actions.',
-      action: 'Open hub connection',
+      action: 'Update token',
     },
     noHub: {
       title: 'No hub connected',
-      message: 'You can edit actions now. They will work once you connect your hub.',
+      message: 'You can edit actions now. They’ll work once you connect your hub.',
       action: 'Connect hub',
     },
   },

@@ -27,7 +27,7 @@ export const settings = {
     title: 'Demo mode',
     caption: 'Use a simulated hub. Nothing in your home is switched.',
     entities: { title: 'Demo devices', caption: 'Add, rename and see their state' },
-    live: { title: 'Try without a watch', caption: 'Aim and snap on this screen' },
+    live: { title: 'Try it without a watch', caption: 'Aim and gesture on this screen' },
     enter: {
       title: 'Start the demo?',
       message:

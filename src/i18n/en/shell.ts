@@ -7,7 +7,7 @@ export const shell = {
   },
   unsavedChanges: {
     title: 'Discard changes?',
-    message: 'What you changed here hasn’t been saved.',
+    message: 'Your changes haven’t been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },

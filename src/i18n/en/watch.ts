@@ -7,7 +7,7 @@ export const watch = {
   notices: {
     update_phone: { title: 'Update Tino on your phone', hint: 'The versions differ' },
     update_watch: { title: 'Update Tino on this watch', hint: 'The versions differ' },
-    unreadable_data: { title: 'Couldn’t read saved data', hint: 'Your phone resends it' },
+    unreadable_data: { title: 'Couldn’t read saved data', hint: 'Your phone will resend it' },
   },
   rooms: {
     title: 'Rooms',

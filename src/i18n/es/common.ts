@@ -23,8 +23,8 @@ export const common: typeof english = {
   },
   invalidField: 'No se ha guardado. Revisa «{{field}}».',
   saveFirst: {
-    title: '¿Guardar antes los cambios?',
-    message: 'La siguiente pantalla usa lo que está guardado.',
+    title: '¿Guardar los cambios?',
+    message: 'Hay que guardarlos antes de continuar.',
     confirm: 'Guardar y continuar',
   },
   numberEntry: {

@@ -18,7 +18,7 @@ export const demo: typeof english = {
     switch: 'Enchufe',
     fan: 'Ventilador',
     blind: 'Persiana',
-    garage_door: 'Portón',
+    garage_door: 'Garaje',
     lock: 'Cerradura',
     scene: 'Escena',
     script: 'Script',

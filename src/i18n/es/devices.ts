@@ -20,7 +20,7 @@ export const devices: typeof english = {
     width: 'Anchura',
     pitchMin: 'Inclinación mínima',
     pitchMax: 'Inclinación máxima',
-    disabledHint: 'Desactivado: apuntarle no hace nada',
+    disabledHint: 'Desactivado: no responde al apuntar',
   },
   entity: {
     label: 'Entidad',
@@ -42,7 +42,7 @@ export const devices: typeof english = {
   },
   hold: {
     title: 'Mantener para confirmar',
-    caption: 'Cada acción espera a que mantengas pulsado el reloj',
+    caption: 'Cada acción espera a que mantengas pulsada la pantalla del reloj',
     securityCaption: 'Abrir, desbloquear y desarmar siempre lo piden. Esto lo añade al resto.',
   },
   actions: {

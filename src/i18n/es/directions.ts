@@ -28,8 +28,8 @@ export const directions: typeof english = {
     title_zero: 'Sin direcciones nuevas',
     title_one: '{{count, number}} dirección fijada',
     title_other: '{{count, number}} direcciones fijadas',
-    description: 'Ajustar zonas las ensancha al máximo, para que no tengas que afinar tanto.',
-    skippedDescription: 'Has omitido todos. Repite alguno o escribe su rumbo en su editor.',
+    description: '«Ajustar zonas» las ensancha al máximo, para que no tengas que afinar tanto.',
+    skippedDescription: 'Los has omitido todos. Repite alguno o escribe su rumbo en su editor.',
   },
   empty: {
     title: 'Nada a lo que apuntar',

@@ -34,7 +34,7 @@ export const hub: typeof english = {
     errors: {
       empty: 'Escribe un token de acceso.',
       invalid: 'Eso no es un token. Cópialo otra vez de Home Assistant.',
-      address_changed: 'La dirección ha cambiado: escribe el token otra vez.',
+      address_changed: 'La dirección cambió: escribe el token otra vez.',
       clipboard_empty: 'No hay nada que pegar. Copia antes el token.',
     },
   },
@@ -53,22 +53,22 @@ export const hub: typeof english = {
   },
   advice: {
     ok: 'Tu hub está conectado y guardado.',
-    unauthorized: 'El hub ha rechazado este token. Crea otro y pégalo completo.',
-    forbidden: 'El hub ha bloqueado este teléfono. Quítalo de ip_bans.yaml y reinicia el hub.',
+    unauthorized: 'El hub rechazó este token. Crea otro y pégalo completo.',
+    forbidden: 'El hub bloqueó este teléfono. Quítalo de ip_bans.yaml y reinicia el hub.',
     unreachable: 'Revisa la dirección y el puerto, y que el teléfono esté en la red del hub.',
     unreachable_local_name: 'Este nombre .local no responde. Prueba con la IP del hub.',
     unreachable_default_port: 'No hay respuesta. Muchos hubs necesitan :8123 tras la dirección.',
     unreachable_https: 'Revisa la dirección y su certificado. Si el hub no tiene, usa http://.',
     unexpected_response:
-      'Ha respondido otra página, quizá de inicio de sesión. Usa una dirección directa al hub.',
+      'Respondió otra página, quizá de inicio de sesión. Usa una dirección directa al hub.',
     bad_request: 'El hub no confía en tu proxy. Añádelo a trusted_proxies en Home Assistant.',
     not_found: 'Responde un servidor, pero no es Home Assistant. Revisa la dirección y el puerto.',
     redirected: 'Esta dirección redirige. Escribe la que acaba mostrando tu navegador.',
     bad_gateway: 'Tu proxy no llega a Home Assistant. Comprueba que el hub esté en marcha.',
-    server_error: 'El hub ha dado un error. Revisa su registro e inténtalo de nuevo.',
+    server_error: 'El hub dio un error. Revisa su registro e inténtalo de nuevo.',
     too_many_entities:
       'Este hub tiene más de {{maxEntityCount, number}} entidades, el límite de Tino.',
-    storage_failed: 'El hub responde, pero el teléfono no ha podido guardar la conexión.',
+    storage_failed: 'El hub responde, pero el teléfono no pudo guardar la conexión.',
   },
   checkToken: {
     title: 'Revisa el token',
@@ -77,7 +77,7 @@ export const hub: typeof english = {
     action: 'Cambiar el token',
   },
   noHub: {
-    title: 'Ningún hub conectado',
+    title: 'Sin hub conectado',
     message: 'Conecta tu Home Assistant para controlar tus dispositivos.',
     action: 'Conectar hub',
   },

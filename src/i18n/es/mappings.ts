@@ -28,7 +28,7 @@ export const mappings: typeof english = {
     unauthorized: {
       title: 'Revisa el token',
       message: 'El hub ya no acepta tu token. Aun así, puedes editar las acciones.',
-      action: 'Abrir la conexión del hub',
+      action: 'Cambiar el token',
     },
     noHub: {
       title: 'Sin hub conectado',
@@ -83,7 +83,7 @@ export const mappings: typeof english = {
   advice: {
     sent: 'El hub aceptó la acción.',
     hub_unreachable: 'Comprueba que el hub esté encendido y que tu teléfono esté en su red.',
-    check_token: 'Introduce un token nuevo en Ajustes, en la conexión del hub.',
+    check_token: 'Escribe un token nuevo en Ajustes, en la conexión del hub.',
     hub_rejected: 'Revisa el servicio y sus datos. Puede que este dispositivo no los admita.',
     hub_forbidden: 'Puede que el hub haya bloqueado este teléfono. Revisa su ip_bans.yaml.',
     hub_not_responding: 'Tu proxy respondió, pero el hub no. Puede que se esté reiniciando.',

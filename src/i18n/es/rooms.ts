@@ -54,7 +54,7 @@ export const rooms: typeof english = {
     label: 'Añadir dispositivos',
     importCaption: 'Elige varios de la lista',
     createCaption: 'Configura uno a mano',
-    confirm_zero: 'Elige dispositivos',
+    confirm_zero: 'Selecciona dispositivos',
     confirm_one: 'Añadir {{count, number}} dispositivo',
     confirm_other: 'Añadir {{count, number}} dispositivos',
   },
@@ -62,12 +62,12 @@ export const rooms: typeof english = {
     title: 'Alineación',
     heading: 'Rumbo de referencia',
     description:
-      'El rumbo de algo que no se mueve. Si la brújula se desvía, Realinear lo vuelve a medir desde el reloj.',
+      'El rumbo de algo que no se mueve. Si la brújula se desvía, «Realinear» lo vuelve a medir desde el reloj.',
     landmark: 'Referencia: {{name}}',
     captureLabel: 'tu referencia',
     rename: 'Nombrar la referencia',
     namePlaceholder: 'Por ejemplo, Ventana',
-    nameHint: 'El reloj te pide que le apuntes al realinear.',
+    nameHint: 'El reloj te pide que apuntes a ella al realinear.',
   },
   positions: {
     label: 'Posición',

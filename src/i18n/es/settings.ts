@@ -9,7 +9,7 @@ export const settings: typeof english = {
     status: {
       ok: 'Conectado',
       unauthorized: 'Revisa el token',
-      unreachable: 'Sin conexión',
+      unreachable: 'Inaccesible',
       unknown: 'Sin probar',
       paused: 'En pausa',
     },
@@ -29,7 +29,7 @@ export const settings: typeof english = {
     title: 'Modo demo',
     caption: 'Usa un hub simulado. No cambia nada en tu casa.',
     entities: { title: 'Dispositivos de la demo', caption: 'Añádelos y mira su estado' },
-    live: { title: 'Probar sin reloj', caption: 'Apunta y chasquea en esta pantalla' },
+    live: { title: 'Pruébalo sin reloj', caption: 'Apunta y haz gestos en esta pantalla' },
     enter: {
       title: '¿Iniciar la demo?',
       message:
@@ -72,7 +72,8 @@ export const settings: typeof english = {
     title: 'Privacidad',
     tracking: {
       title: 'Sin anuncios ni rastreo',
-      message: 'Tino no tiene cuentas, analíticas ni servidor. Solo llama al hub que configures.',
+      message:
+        'Tino no tiene cuentas, analíticas ni servidor. Solo se conecta al hub que configures.',
     },
     token: {
       title: 'Tu token es solo tuyo',

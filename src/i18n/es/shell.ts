@@ -9,7 +9,7 @@ export const shell: typeof english = {
   },
   unsavedChanges: {
     title: '¿Descartar los cambios?',
-    message: 'Lo que cambiaste aquí no se ha guardado.',
+    message: 'Tus cambios no se han guardado.',
     discard: 'Descartar',
     keepEditing: 'Seguir editando',
   },
@@ -21,7 +21,7 @@ export const shell: typeof english = {
     },
     room: {
       title: 'Esta habitación se eliminó',
-      message: 'Los dispositivos que tenía están ahora en Sin asignar.',
+      message: 'Los dispositivos que tenía están ahora en «Sin asignar».',
     },
     device: {
       title: 'Este dispositivo se eliminó',

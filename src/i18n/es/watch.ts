@@ -9,7 +9,7 @@ export const watch: typeof english = {
   notices: {
     update_phone: { title: 'Actualiza Tino en el teléfono', hint: 'Las versiones difieren' },
     update_watch: { title: 'Actualiza Tino en este reloj', hint: 'Las versiones difieren' },
-    unreadable_data: { title: 'No se pudieron leer los datos', hint: 'El teléfono los reenvía' },
+    unreadable_data: { title: 'No se pudieron leer los datos', hint: 'El teléfono los reenviará' },
   },
   rooms: {
     title: 'Habitaciones',

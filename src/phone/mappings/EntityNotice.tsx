@@ -24,7 +24,7 @@ export function EntityNotice({ deviceId, problem }: EntityNoticeProps): ReactEle
 
   return (
     <Notice
-      tone="warning"
+      tone={problem === 'unauthorized' ? 'error' : 'warning'}
       title={t(`mappings.notices.${problem}.title`)}
       message={t(`mappings.notices.${problem}.message`)}
       action={{
