@@ -1,6 +1,7 @@
 import { createConfiguredHome } from '../../dev/simulator/configuredHome';
 import type { GestureKind } from '../../src/core/model/trigger';
 import type { GestureOptions } from '../../test/synthetic/armMotions';
+import { createProfile } from '../../test/synthetic/syntheticTraining';
 import type { SimulatorDriver } from '../support/simulatorDriver';
 import { test } from './screenshotTest';
 
@@ -48,11 +49,19 @@ test('snap training', async ({ simulator, capturePhone }) => {
   await capturePhone('training-result-snap');
 
   await phone.getByRole('button', { name: 'Save' }).click();
-  await capturePhone('training-trained');
-
   await phone.getByRole('button', { name: /Single snap/ }).click();
   await phone.getByRole('button', { name: 'Forget this training' }).click();
   await capturePhone('training-forget');
+});
+
+test('trained gestures', async ({ simulator, capturePhone }) => {
+  const profiles = [
+    createProfile('snap', { quality: 0.94 }),
+    createProfile('double_snap', { quality: 0.5 }),
+    createProfile('flick_up', { quality: 0.82 }),
+  ];
+  await simulator.openApps({ home: { ...createConfiguredHome(), profiles }, route: '/training' });
+  await capturePhone('training-trained');
 });
 
 test('double snap training', async ({ simulator, capturePhone }) => {
@@ -108,9 +117,10 @@ test('practice', async ({ simulator, capturePhone }) => {
 
   await simulator.performGesture('snap');
   await simulator.aimAt({ headingDeg: 62 });
-  await simulator.performGesture('snap', { peakAcceleration: 7 });
-  await simulator.performGesture('snap');
+  await simulator.performGesture('snap', { peakAcceleration: 5 }, GESTURE_PAUSE_MS);
+  await simulator.phone.getByText('Too soft').waitFor();
   await simulator.performGesture('flick_up');
+  await simulator.phone.getByText('Counted for Floor lamp').waitFor();
   await capturePhone('practice-attempts');
 
   await simulator.setControls({ peerState: 'out_of_reach' });

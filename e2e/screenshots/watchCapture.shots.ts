@@ -101,10 +101,12 @@ test('training and practice', async ({ simulator, captureWatch }) => {
   await startSession(simulator, 'practice', { mode: 'practice' });
   await pauseAtWatchText(simulator, 'Practice');
   await captureWatch('capture-practice');
-  await simulator.aimAt({ headingDeg: 60 });
+  await simulator.aimAt({ headingDeg: 60 }, 1_500);
   await simulator.performGesture('double_snap');
+  await pauseAtWatchText(simulator, 'Recognized');
   await captureWatch('capture-practice-recognized');
-  await simulator.performGesture('snap', { peakAcceleration: 7 });
+  await simulator.performGesture('snap', { peakAcceleration: 5 });
+  await pauseAtWatchText(simulator, 'Didn’t count');
   await captureWatch('capture-practice-rejected');
 
   await startSession(simulator, 'guided', {

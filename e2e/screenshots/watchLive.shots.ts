@@ -9,7 +9,7 @@ import {
 import { createProfile } from '../../test/synthetic/syntheticTraining';
 import { test } from './screenshotTest';
 
-/** Adds a garage door at 350°, an unlinked ceiling light, a position and an empty room. */
+/** Adds a garage door at 250°, an unlinked ceiling light, a position and an empty room. */
 function createWatchHome(): Home {
   const home = createConfiguredHome();
   const roomId = home.rooms[0]!.id;
@@ -82,14 +82,8 @@ test('Live', async ({ simulator, captureWatch }) => {
   await watch.getByText('Not found on the hub').waitFor();
   await captureWatch('live-failed-overhead');
 
-  await simulator.setControls({ hasNetwork: false });
+  await simulator.setControls({ hasNetwork: false, peerState: 'out_of_reach' });
   await simulator.aimAt({ headingDeg: 60 }, 4_000);
-  simulator.hub.setFault('slow');
-  await face.click();
-  await captureWatch('live-sending-via-phone');
-
-  await simulator.setControls({ peerState: 'out_of_reach' });
-  await simulator.holdArm(5_000);
   await face.click();
   await watch.getByText('Hub unreachable').waitFor();
   await captureWatch('live-hub-unreachable');
@@ -99,6 +93,18 @@ test('Live', async ({ simulator, captureWatch }) => {
   await face.click();
   await watch.getByText('Check token').waitFor();
   await captureWatch('live-check-token');
+});
+
+test('Live while an action is relayed', async ({ simulator, captureWatch }) => {
+  await simulator.openApps({ home: createWatchHome(), controls: { hasNetwork: false } });
+  await simulator.aimAt({ headingDeg: 60 }, 2_000);
+  // A slow hub would time out on the browser's clock during the capture, so the reply is withheld.
+  await simulator.page.evaluate(() => {
+    const { messenger } = window.simulator.appStore.getState().phone!.runtime;
+    messenger.sendMessage = () => new Promise(() => undefined);
+  });
+  await simulator.watch.getByTestId('live-face').click();
+  await captureWatch('live-sending-via-phone');
 });
 
 test('Room Picker, Re-align and idle', async ({ simulator, captureWatch }) => {
