@@ -31,7 +31,7 @@ async function getCenter(locator: Locator): Promise<Point> {
 }
 
 /** Uses touch events, because a mouse drag never scrolls. */
-async function dragFinger(page: Page, start: Point, end: Point) {
+async function performTouchDrag(page: Page, start: Point, end: Point) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (let stepIndex = 1; stepIndex <= TOUCH_STEP_COUNT; stepIndex += 1) {
@@ -51,7 +51,7 @@ test('a touch on a node drags it across north without scrolling', async ({ simul
   const node = await getCenter(compass.getByText('1', { exact: true }));
   const target = getPoint(15, 120);
 
-  await dragFinger(page, node, { x: center.x + target.x, y: center.y + target.y });
+  await performTouchDrag(page, node, { x: center.x + target.x, y: center.y + target.y });
 
   await expect(simulator.phone.getByText(/^1\d° · 30° wide$/)).toBeVisible();
   expect(await getCenter(compass)).toEqual(center);
@@ -61,7 +61,7 @@ test('a touch elsewhere on the compass scrolls the screen', async ({ simulator, 
   const compass = getCompass(simulator);
   const center = await getCenter(compass);
 
-  await dragFinger(page, center, { x: center.x, y: center.y - 120 });
+  await performTouchDrag(page, center, { x: center.x, y: center.y - 120 });
 
   expect((await getCenter(compass)).y).toBeLessThan(center.y);
 });

@@ -25,13 +25,13 @@ export function parseServiceCall({ method, path, body }: HttpRequest): ServiceCa
   return { service: `${pathMatch[1]}.${pathMatch[2]}`, entityId, data };
 }
 
-async function answerServiceCall(hub: HubClient, call: ServiceCall): Promise<HttpReply> {
+async function handleServiceCall(hub: HubClient, call: ServiceCall): Promise<HttpReply> {
   const result = await hub.callService(call);
   if (result.ok) return createJsonReply(result.changedEntities.map(formatWireEntity));
   return result.detail ? createJsonReply({ message: result.detail }, 400) : createErrorReply(400);
 }
 
-async function answerConfigRequest(hub: HubClient): Promise<HttpReply> {
+async function handleConfigRequest(hub: HubClient): Promise<HttpReply> {
   const result = await hub.getTemperatureUnit();
   if (!result.ok) return createErrorReply(500);
   return createJsonReply({
@@ -40,17 +40,17 @@ async function answerConfigRequest(hub: HubClient): Promise<HttpReply> {
   });
 }
 
-export async function answerRestRequest(
+export async function handleRestRequest(
   hub: InMemoryHub,
   request: HttpRequest,
 ): Promise<HttpReply> {
   const { method, path } = request;
   if (method === 'POST') {
     const call = parseServiceCall(request);
-    return call ? answerServiceCall(hub, call) : createErrorReply(400);
+    return call ? handleServiceCall(hub, call) : createErrorReply(400);
   }
   if (path === '/api/') return createJsonReply({ message: 'API running.' });
-  if (path === '/api/config') return answerConfigRequest(hub);
+  if (path === '/api/config') return handleConfigRequest(hub);
   if (path === '/api/states') return createJsonReply(hub.getEntities().map(formatWireEntity));
 
   const requestedId = STATE_PATH_PATTERN.exec(path)?.[1];

@@ -16,7 +16,7 @@ import { FAKE_HUB_AREAS, FAKE_HUB_ENTITIES } from './fakeHubHome';
 import { FAKE_HUB_TOKEN, HUB_FAULTS, type FakeHubState, type HubFault } from './fakeHubSettings';
 import { FAULT_REPLIES, writeReply, writeSlowReply, writeTricklingReply } from './faultReplies';
 import { createErrorReply, createJsonReply, type HttpReply, type HttpRequest } from './httpReply';
-import { answerRestRequest, parseServiceCall } from './restApi';
+import { handleRestRequest, parseServiceCall } from './restApi';
 import { serveWebSocketApi } from './webSocketApi';
 
 const LATE_REPORT_DELAY_MS = 600;
@@ -60,7 +60,7 @@ export async function startFakeHub({
   const serviceCalls: ServiceCall[] = [];
   let fault: HubFault = 'none';
 
-  function answerControlRequest({ path, body }: HttpRequest): HttpReply {
+  function handleControlRequest({ path, body }: HttpRequest): HttpReply {
     if (path === '/control/fault') {
       const parsedBody = faultBodySchema.safeParse(body);
       if (!parsedBody.success) return createErrorReply(400);
@@ -78,7 +78,7 @@ export async function startFakeHub({
       return writeReply(response, createJsonReply([]));
     }
 
-    const reply = await answerRestRequest(hub, request);
+    const reply = await handleRestRequest(hub, request);
     if (call && fault === 'drop_after') response.destroy();
     else if (fault === 'slow') writeSlowReply(response, reply);
     else if (fault === 'trickle') writeTricklingReply(response, reply);
@@ -90,7 +90,7 @@ export async function startFakeHub({
     const request = { method, path, body: parseJson(await text(message)) };
     if (headers.origin) response.setHeaders(CORS_HEADERS);
     if (method === 'OPTIONS') return writeReply(response, createJsonReply({}));
-    if (path.startsWith('/control/')) return writeReply(response, answerControlRequest(request));
+    if (path.startsWith('/control/')) return writeReply(response, handleControlRequest(request));
 
     requests.push(request);
     const faultReply = FAULT_REPLIES[fault];

@@ -8,11 +8,11 @@ const configSchema = z.object({ components: z.array(z.string()) });
 
 /** The contract tests unlock doors and change settings, which must never happen in a real home. */
 export async function assertDemoHub(credentials: HubCredentials): Promise<void> {
-  const reply = await sendHubRequest(credentials, { method: 'GET', path: '/api/config' });
-  if (!reply.ok) {
-    throw new Error(`GET ${credentials.baseUrl}/api/config failed with ${reply.errorCode}`);
+  const response = await sendHubRequest(credentials, { method: 'GET', path: '/api/config' });
+  if (!response.ok) {
+    throw new Error(`GET ${credentials.baseUrl}/api/config failed with ${response.errorCode}`);
   }
-  if (!configSchema.parse(reply.body).components.includes('demo')) {
+  if (!configSchema.parse(response.body).components.includes('demo')) {
     throw new Error(`Refusing to run: ${credentials.baseUrl} does not have the demo integration`);
   }
 }

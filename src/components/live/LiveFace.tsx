@@ -24,7 +24,7 @@ interface LiveFaceProps {
   route: Route;
   touchHandlers: LiveTouchHandlers;
   /** Leaves only the canvas, which stays mounted because Skia leaks a native window per canvas. */
-  isCovered?: boolean;
+  hasOverlay?: boolean;
   onRoomPress: () => void;
   onChooseDevice?: () => void;
 }
@@ -38,7 +38,7 @@ export function LiveFace({
   roomName,
   route,
   touchHandlers,
-  isCovered = false,
+  hasOverlay = false,
   onRoomPress,
   onChooseDevice,
 }: LiveFaceProps): ReactElement {
@@ -70,7 +70,7 @@ export function LiveFace({
         headingDeg={headingDeg}
         pressProgress={pressProgress}
       />
-      {isCovered ? null : (
+      {hasOverlay ? null : (
         <>
           <Pressable
             role="button"

@@ -10,7 +10,7 @@ import type { LiveScene, LiveView } from './liveView';
 import { useLiveLabels } from './useLiveLabels';
 
 const MIN_LARGE_FACE_SIZE = 220;
-/** A longer title takes two smaller lines, and a longer status gives up its icon. */
+/** A longer title takes two smaller lines, and a longer status omits its icon. */
 const MAX_SINGLE_LINE_TITLE_LENGTH = 16;
 const MAX_STATUS_WITH_ICON_LENGTH = 22;
 

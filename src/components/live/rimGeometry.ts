@@ -14,6 +14,6 @@ function formatRimPoint(angleDeg: number): string {
 export function createRimArcPath(startDeg: number, sweepDeg: number): string {
   // Two halves, because one SVG arc cannot describe a full circle.
   const arcCommand = `A${RIM_RADIUS} ${RIM_RADIUS} 0 0 1 `;
-  const points = [0, 0.5, 1].map((share) => formatRimPoint(startDeg + share * sweepDeg));
+  const points = [0, 0.5, 1].map((ratio) => formatRimPoint(startDeg + ratio * sweepDeg));
   return `M${points.join(arcCommand)}`;
 }

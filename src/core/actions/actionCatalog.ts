@@ -86,7 +86,7 @@ export function getTriggerActionId({ id }: CatalogAction, trigger: Trigger): Cat
   return trigger === 'rotate' ? (ROTATION_ACTION_IDS[id] ?? id) : id;
 }
 
-function isParameterValue(parameter: ActionParameter, value: unknown): boolean {
+function isValidParameterValue(parameter: ActionParameter, value: unknown): boolean {
   if (parameter.kind === 'choice') return typeof value === 'string';
   if (typeof value !== 'number') return false;
   return parameter.name !== 'step' || value * parameter.displayFactor > 0;
@@ -102,7 +102,9 @@ export function findCatalogAction(
       action.service === service &&
       Object.keys({ ...action.data, ...data }).every((key) => {
         const parameter = action.parameters.find(({ dataKey }) => dataKey === key);
-        return parameter ? isParameterValue(parameter, data[key]) : data[key] === action.data[key];
+        return parameter
+          ? isValidParameterValue(parameter, data[key])
+          : data[key] === action.data[key];
       }),
   );
 }

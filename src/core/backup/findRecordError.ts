@@ -28,7 +28,7 @@ const NAME_RULE: Rule<{ name: string }> = {
 };
 
 /** Returns a predicate that accepts the first maxCount items with each key. */
-function limitOccurrences<Item>(
+function createOccurrenceLimit<Item>(
   getKey: (item: Item) => string,
   maxCount: number,
 ): (item: Item) => boolean {
@@ -45,7 +45,7 @@ function createUniqueRule<Item>(
   field: keyof Item & string,
   getKey: (item: Item) => string,
 ): Rule<Item> {
-  return { cause: 'duplicate', field, isValid: limitOccurrences(getKey, 1) };
+  return { cause: 'duplicate', field, isValid: createOccurrenceLimit(getKey, 1) };
 }
 
 function createRules(home: Home): Rules {
@@ -81,7 +81,7 @@ function createRules(home: Home): Rules {
       {
         cause: 'too_many_positions',
         field: 'roomId',
-        isValid: limitOccurrences(({ roomId }) => roomId, MAX_POSITIONS_PER_ROOM),
+        isValid: createOccurrenceLimit(({ roomId }) => roomId, MAX_POSITIONS_PER_ROOM),
       },
     ],
     mappings: [

@@ -9,7 +9,7 @@ export const HOLD_DURATION_MS = 600;
 /** How long the icon of the last gesture takes to fade out. */
 export const GESTURE_DISPLAY_MS = 3_000;
 
-/** What became of the last trigger on deviceId. */
+/** The status of the last trigger on deviceId. */
 export type ActionStatus = { deviceId: string } & (
   { type: 'hold' | 'sending' | 'no_action' } | { type: 'outcome'; outcome: ActionOutcome }
 );

@@ -31,7 +31,7 @@ export function ImportFooter({
   const playHaptic = useHaptics();
   const updateHome = useHomeStore((state) => state.updateHome);
   const isDemo = useIsDemo();
-  const [createsRooms, setCreatesRooms] = useState(roomId === null);
+  const [shouldCreateRooms, setShouldCreateRooms] = useState(roomId === null);
   const [errorCode, setErrorCode] = useState<SaveErrorCode | null>(null);
   const areaNames = [...new Set(selectedItems.flatMap(({ area }) => area?.name ?? []))];
   const count = selectedItems.length;
@@ -39,7 +39,7 @@ export function ImportFooter({
   function importSelection(): void {
     const items = selectedItems.map(({ entity, area }) => ({
       entity,
-      roomName: createsRooms ? area?.name : undefined,
+      roomName: shouldCreateRooms ? area?.name : undefined,
     }));
     const result = updateHome((home) => importEntities(home, items, { roomId, isDemo }, services));
     playHaptic(result.ok ? 'success' : 'failure');
@@ -53,8 +53,8 @@ export function ImportFooter({
       {roomId === null && areaNames.length > 0 && (
         <Switch
           label={t('deviceImport.createRooms')}
-          isOn={createsRooms}
-          onChange={setCreatesRooms}
+          isOn={shouldCreateRooms}
+          onChange={setShouldCreateRooms}
           className={`${CARD_CLASS_NAME} px-3.5 py-2`}
         >
           <View className="flex-1">

@@ -18,16 +18,16 @@ export function TrainGestureScreen({ kindName }: { kindName: string }): ReactEle
   if (!kind) return <NotFoundScreen subject="route" />;
   if (!hasStarted) return <InstructionStep kind={kind} onStart={() => setHasStarted(true)} />;
   if (capture.status !== 'done') return <RecordingStep kind={kind} capture={capture} />;
-  return <FinishedRecording kind={kind} capture={capture} />;
+  return <TrainingOutcome kind={kind} capture={capture} />;
 }
 
-interface FinishedRecordingProps {
+interface TrainingOutcomeProps {
   kind: GestureKind;
   capture: TrainingCapture;
 }
 
 /** Trains the profile once per recording, and reports the verdict to the watch. */
-function FinishedRecording({ kind, capture }: FinishedRecordingProps): ReactElement {
+function TrainingOutcome({ kind, capture }: TrainingOutcomeProps): ReactElement {
   const { services } = usePhoneRuntime();
   const [result] = useState(() => trainProfile(kind, capture.samples, services));
 

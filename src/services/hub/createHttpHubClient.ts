@@ -19,42 +19,52 @@ const configBodySchema = z.object({
 export function createHttpHubClient(credentials: HubCredentials): HubClient {
   return {
     async getStatus(options) {
-      const reply = await sendHubRequest(credentials, { method: 'GET', path: '/api/', ...options });
-      if (!reply.ok) return reply;
-      return statusBodySchema.safeParse(reply.body).success ? { ok: true } : UNEXPECTED_RESPONSE;
+      const response = await sendHubRequest(credentials, {
+        method: 'GET',
+        path: '/api/',
+        ...options,
+      });
+      if (!response.ok) return response;
+      return statusBodySchema.safeParse(response.body).success ? { ok: true } : UNEXPECTED_RESPONSE;
     },
 
     async getTemperatureUnit() {
-      const reply = await sendHubRequest(credentials, { method: 'GET', path: '/api/config' });
-      if (!reply.ok) return reply;
-      const temperatureUnit = configBodySchema.safeParse(reply.body).data?.unit_system.temperature;
+      const response = await sendHubRequest(credentials, { method: 'GET', path: '/api/config' });
+      if (!response.ok) return response;
+      const temperatureUnit = configBodySchema.safeParse(response.body).data?.unit_system
+        .temperature;
       return temperatureUnit ? { ok: true, temperatureUnit } : UNEXPECTED_RESPONSE;
     },
 
     async listEntities() {
-      const reply = await sendHubRequest(credentials, { method: 'GET', path: '/api/states' });
-      return reply.ok ? parseEntityList(reply.body) : reply;
+      const response = await sendHubRequest(credentials, { method: 'GET', path: '/api/states' });
+      return response.ok ? parseEntityList(response.body) : response;
     },
 
     listAreas: () => fetchAreas(credentials),
 
     async getEntityState(entityId, options) {
       const path = `/api/states/${encodeURIComponent(entityId)}`;
-      const reply = await sendHubRequest(credentials, { method: 'GET', path, ...options });
-      if (!reply.ok) {
+      const response = await sendHubRequest(credentials, { method: 'GET', path, ...options });
+      if (!response.ok) {
         // A 404 without this message comes from a proxy and says nothing about the entity.
-        return reply.detail === ENTITY_NOT_FOUND_MESSAGE ? { ok: true, entity: null } : reply;
+        return response.detail === ENTITY_NOT_FOUND_MESSAGE ? { ok: true, entity: null } : response;
       }
-      const entity = parseEntity(reply.body);
+      const entity = parseEntity(response.body);
       return entity ? { ok: true, entity } : UNEXPECTED_RESPONSE;
     },
 
     async callService({ service, entityId, data }, options) {
       const path = `/api/services/${encodeURIComponent(service).replace('.', '/')}`;
       const body = { ...data, entity_id: entityId };
-      const reply = await sendHubRequest(credentials, { method: 'POST', path, body, ...options });
-      if (!reply.ok) return reply;
-      const parsedList = parseEntityList(reply.body);
+      const response = await sendHubRequest(credentials, {
+        method: 'POST',
+        path,
+        body,
+        ...options,
+      });
+      if (!response.ok) return response;
+      const parsedList = parseEntityList(response.body);
       return parsedList.ok ? { ok: true, changedEntities: parsedList.entities } : parsedList;
     },
   };

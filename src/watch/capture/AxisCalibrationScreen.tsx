@@ -13,7 +13,7 @@ export function AxisCalibrationScreen({ onClose }: { onClose: () => void }): Rea
   const action = { label: t('watch.notNow'), onPress: onClose };
 
   if (measurement.isTimedOut)
-    return <TimeoutPrompt onRetry={measurement.restart} action={action} />;
+    return <TimeoutPrompt onRetry={measurement.restartMeasurement} action={action} />;
   return (
     <MeasurementGate measurement={measurement} action={action}>
       {measurement.phase === 'done' ? <DonePrompt title={t('common.done')} /> : null}

@@ -9,7 +9,7 @@ import { roundBearingDeg } from '../../core/pointing/angles';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ProgressRim } from '../components/ProgressRim';
 import { WatchPrompt } from '../components/WatchPrompt';
-import { Figure } from './Figure';
+import { LargeNumber } from './LargeNumber';
 import type { MeasurementState } from './measurement';
 
 interface DirectionPromptProps extends Pick<DirectionRequest, 'label' | 'step'> {
@@ -53,7 +53,7 @@ export function DirectionPrompt({
       >
         {t(isCountdown ? 'capture.watch.getReady' : 'capture.watch.pointNow')}
       </Text>
-      <Figure value={isCountdown ? formatNumber(countdownSeconds) : heading} />
+      <LargeNumber value={isCountdown ? formatNumber(countdownSeconds) : heading} />
     </WatchPrompt>
   );
 }

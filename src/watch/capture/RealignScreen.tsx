@@ -38,7 +38,7 @@ export function RealignScreen({
   const action = { label: t('common.cancel'), onPress: onClose };
 
   if (measurement.isTimedOut)
-    return <TimeoutPrompt onRetry={measurement.restart} action={action} />;
+    return <TimeoutPrompt onRetry={measurement.restartMeasurement} action={action} />;
   if (measurement.phase === 'done') {
     const offset = formatDegrees(Math.abs(offsetDeg));
     return (

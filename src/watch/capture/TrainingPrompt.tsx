@@ -13,8 +13,8 @@ import {
 import { useFormatters } from '../../i18n/useFormatters';
 import { ProgressRim } from '../components/ProgressRim';
 import { WatchPrompt } from '../components/WatchPrompt';
-import { Figure } from './Figure';
 import type { HostedSessionState } from './hostedSession';
+import { LargeNumber } from './LargeNumber';
 
 const NON_SNAP_ICONS: Record<NonSnapPrompt, IconName> = {
   clap: 'hand-left-outline',
@@ -58,9 +58,9 @@ export function TrainingPrompt({
         <TriggerIcon trigger={prompt} />
       )}
       {isCountdown ? (
-        <Figure value={formatNumber(countdownSeconds)} />
+        <LargeNumber value={formatNumber(countdownSeconds)} />
       ) : (
-        <Figure value={formatNumber(sampleCount)} suffix={`/${formatNumber(promptCount)}`} />
+        <LargeNumber value={formatNumber(sampleCount)} suffix={`/${formatNumber(promptCount)}`} />
       )}
     </WatchPrompt>
   );

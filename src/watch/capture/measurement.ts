@@ -10,7 +10,7 @@ import { SUCCESS_VIBRATION_MS } from '../sensing/vibrationPatterns';
 export interface MeasurementState {
   phase: CapturePhase;
   countdownSeconds: number;
-  /** The share of the required still time that has passed, from 0 to 1. */
+  /** The fraction of the required still time that has passed, from 0 to 1. */
   stillnessProgress: number;
   /** The live heading; null while the arm is not raised. */
   headingDeg: number | null;

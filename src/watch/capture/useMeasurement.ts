@@ -13,7 +13,7 @@ const RESULT_DISPLAY_MS = 1_500;
 
 interface LocalMeasurement extends MeasurementState {
   isTimedOut: boolean;
-  restart: () => void;
+  restartMeasurement: () => void;
 }
 
 /** Runs a measurement that the user started on the watch. onFinished follows its result screen. */
@@ -42,5 +42,5 @@ export function useMeasurement(
     return clock.startTimer(() => setIsTimedOut(true), CAPTURE_TIMEOUT_MS);
   }, [runtime, isTimedOut, phase]);
 
-  return { ...state, isTimedOut, restart: () => setIsTimedOut(false) };
+  return { ...state, isTimedOut, restartMeasurement: () => setIsTimedOut(false) };
 }

@@ -13,7 +13,7 @@ interface LiveScreenProps {
   session: LiveSession;
   location: PointingLocation | null;
   profiles: GestureProfile[];
-  isCovered: boolean;
+  hasOverlay: boolean;
   onRoomPress: () => void;
   onChooseDevice: () => void;
 }

@@ -16,9 +16,9 @@ import { startLiveSensing, type LiveSensing } from './liveSensing';
 
 export const IDLE_TIMEOUT_MS = 60_000;
 const TOUCH_SUPPRESSION_MS = 400;
-/** A touch event reaches JavaScript up to this long after its impact has passed for a snap. */
+/** A touch event reaches JavaScript up to this long after its impact is detected as a snap. */
 const TOUCH_EVENT_DELAY_MS = 150;
-/** The motor starts late and rings on after the pattern ends. */
+/** The motor starts late and keeps vibrating after the pattern ends. */
 const VIBRATION_MARGIN_MS = 120;
 
 interface LiveSessionState extends LiveState {
@@ -115,7 +115,7 @@ export function createLiveSession(runtime: WatchRuntime): LiveSession {
     restartIdleTimer();
   }
 
-  function start(): Unsubscribe {
+  function startSession(): Unsubscribe {
     isStarted = true;
     const subscriptions = [
       lifecycle.onForegroundChange(handleForegroundChange),
@@ -139,7 +139,7 @@ export function createLiveSession(runtime: WatchRuntime): LiveSession {
   return {
     ...controller.touchHandlers,
     store,
-    start,
+    start: startSession,
     startTouch() {
       recordTouch();
       // An instant snap cannot be discarded, so the touch that caused it must not act again.

@@ -38,7 +38,7 @@ export function WatchScreens(): ReactElement {
   const { notice, dismissNotice } = useWatchNotice();
   const { screen, openScreen, closeScreen } = useWatchNavigation(location, sensorAvailability);
 
-  function renderCover(): ReactElement | null {
+  function renderOverlay(): ReactElement | null {
     if (isCapturing) return <CaptureScreen host={captureHost} />;
     if (notice) return <NoticeScreen notice={notice} onClose={dismissNotice} />;
     if (!location) return <NotSetUpScreen />;
@@ -79,9 +79,9 @@ export function WatchScreens(): ReactElement {
     return screen === 'live' ? null : closeScreen;
   }
 
-  const cover = renderCover();
-  const isLiveVisible = cover === null;
-  const isCovered = !isLiveVisible || isIdle;
+  const overlay = renderOverlay();
+  const isLiveVisible = overlay === null;
+  const hasOverlay = !isLiveVisible || isIdle;
 
   useBackKey(getBackAction());
   useEffect(() => liveSession.setVisible(isLiveVisible), [liveSession, isLiveVisible]);
@@ -94,13 +94,13 @@ export function WatchScreens(): ReactElement {
         session={liveSession}
         location={location}
         profiles={home.profiles}
-        isCovered={isCovered}
+        hasOverlay={hasOverlay}
         onRoomPress={() => openScreen('rooms')}
         onChooseDevice={() => openScreen('devices')}
       />
-      {isCovered ? (
+      {hasOverlay ? (
         <View className="absolute inset-0 bg-background">
-          {cover ?? <IdleScreen onResume={liveSession.leaveIdle} />}
+          {overlay ?? <IdleScreen onResume={liveSession.leaveIdle} />}
         </View>
       ) : null}
     </View>

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Text } from '../../components/Text';
 
-interface FigureProps {
+interface LargeNumberProps {
   value: string;
   /** Smaller text after value, such as `/10`. */
   suffix?: string;
 }
 
 /** The large number of a Capture screen. */
-export function Figure({ value, suffix }: FigureProps): ReactElement {
+export function LargeNumber({ value, suffix }: LargeNumberProps): ReactElement {
   return (
     <Text
       variant="display"
