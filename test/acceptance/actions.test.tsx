@@ -28,7 +28,7 @@ describe('6. Single snap', () => {
   });
 
   it('sends one toggle for the engaged entity', () => {
-    expect(apps.hub.serviceCalls).toEqual([
+    expect(apps.hub.listServiceCalls()).toEqual([
       { service: 'light.toggle', entityId: 'light.floor_lamp', data: {} },
     ]);
   });
@@ -67,7 +67,7 @@ describe('7. Double snap', () => {
     await apps.performGesture('double_snap', { gapMs: 300 });
     await apps.advanceTime(1_000);
 
-    expect(apps.hub.serviceCalls).toMatchObject([{ service: 'light.turn_off' }]);
+    expect(apps.hub.listServiceCalls()).toMatchObject([{ service: 'light.turn_off' }]);
   });
 });
 
@@ -97,7 +97,7 @@ describe('8. Timeout', () => {
 
     await apps.advanceTime(40_000);
 
-    expect(apps.hub.serviceCalls).toHaveLength(1);
+    expect(apps.hub.listServiceCalls()).toHaveLength(1);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/core/clock';
+import { systemClock } from '../../src/core/clock';
 import {
   HUB_TIMEOUT_MS,
   type HubClient,
@@ -8,8 +8,7 @@ import {
   type HubResult,
   type ServiceCall,
 } from '../../src/core/hub/hubClient';
-import type { HubEntity } from '../../src/core/hub/hubEntity';
-import { createInMemoryHub } from '../../src/core/hub/inMemoryHub';
+import { createInMemoryHub, type InMemoryHubOptions } from '../../src/core/hub/inMemoryHub';
 import type { LinkSide } from './fakeWatchLink';
 
 export const HUB_CREDENTIALS = { baseUrl: 'https://hub.example', token: 'first.secret.token' };
@@ -39,8 +38,8 @@ function omitTraceId({ data: { traceId, ...data }, ...call }: ServiceCall): Serv
 }
 
 /** Returns the in-memory hub behind a simulated network, which records and disturbs requests. */
-export function createSimulatedHub(clock: Clock, entities: HubEntity[]) {
-  const hub = createInMemoryHub({ entities, clock });
+export function createSimulatedHub({ clock = systemClock, ...hubOptions }: InMemoryHubOptions) {
+  const hub = createInMemoryHub({ ...hubOptions, clock });
   const requests: HubRequest[] = [];
   let getFault: (request: HubRequest) => RequestFault = () => ({});
 
@@ -95,7 +94,10 @@ export function createSimulatedHub(clock: Clock, entities: HubEntity[]) {
     requests,
     createClient,
     getEntities: hub.getEntities,
+    setEntities: hub.setEntities,
     listPosts: () => requests.filter(({ method }) => method === 'callService'),
+    /** Returns the call of every POST, whether or not the hub applied it. */
+    listServiceCalls: () => requests.flatMap(({ call }) => call ?? []),
     /** Applies fault to every later request, or selects one for each. */
     setFault(fault: RequestFault | typeof getFault) {
       getFault = typeof fault === 'function' ? fault : () => fault;

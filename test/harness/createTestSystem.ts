@@ -1,4 +1,5 @@
 import type { Clock } from '../../src/core/clock';
+import type { InMemoryHubOptions } from '../../src/core/hub/inMemoryHub';
 import type { PeerStatus } from '../../src/core/link/watchLink';
 import type { SensorAvailability } from '../../src/core/sensors/samples';
 import { createPhoneRuntime } from '../../src/phone/runtime/createPhoneRuntime';
@@ -6,11 +7,11 @@ import { createWatchRuntime } from '../../src/watch/runtime/createWatchRuntime';
 import { createFakePhoneServices, createFakeWatchServices } from '../fakes/fakeServices';
 import { createFakeWatchLink } from '../fakes/fakeWatchLink';
 import { createSyntheticArm, type SyntheticArmOptions } from '../synthetic/syntheticArm';
-import { createTestHub, TEST_HUB_CREDENTIALS, type TestHubOptions } from './createTestHub';
+import { createTestHub, TEST_HUB_CREDENTIALS } from './createTestHub';
 import { seedPhone, seedWatch, type AppSeed } from './seedApps';
 
 export interface TestSystemOptions extends AppSeed {
-  hub?: TestHubOptions;
+  hub?: Partial<InMemoryHubOptions>;
   arm?: SyntheticArmOptions;
   clock?: Clock;
   /** The link's state from the start, so a watch that is not reachable has never synced. */
@@ -29,12 +30,18 @@ export async function createTestSystem(options: TestSystemOptions = {}) {
   const link = createFakeWatchLink();
   link.setPeerState(peerState);
 
-  const serviceOptions = { createHubClient: hub.createClient, clock, systemLocales };
-  const phoneServices = createFakePhoneServices({ ...serviceOptions, watchLink: link.phoneEnd });
+  const phoneServices = createFakePhoneServices({
+    clock,
+    systemLocales,
+    watchLink: link.phoneEnd,
+    createHubClient: (credentials) => hub.createClient('phone', credentials),
+  });
   const watchServices = createFakeWatchServices({
-    ...serviceOptions,
-    watchLink: link.watchEnd,
+    clock,
+    systemLocales,
     sensorAvailability,
+    watchLink: link.watchEnd,
+    createHubClient: (credentials) => hub.createClient('watch', credentials),
   });
   for (const [key, value] of Object.entries(options.phoneStorage ?? {})) {
     phoneServices.storage.setString(key, value);

@@ -48,7 +48,7 @@ function hasType(payload: string, type: LinkMessageType): boolean {
 /** Returns both apps, freshly installed, on one fake link, one hub and one manual clock. */
 export function createLinkedRuntimes() {
   const clock = createManualClock();
-  const hub = createSimulatedHub(clock, HUB_ENTITIES);
+  const hub = createSimulatedHub({ clock, entities: HUB_ENTITIES });
   const payloads: string[] = [];
   let watchClockOffsetMs = 0;
   let getDelaysMs: (payload: string) => number[] = () => [0];

@@ -154,7 +154,7 @@ describe('without a list', () => {
 
     await openRoute('/import');
 
-    expect(hub.requests).not.toContain('listAreas');
+    expect(hub.requests.map(({ method }) => method)).not.toContain('listAreas');
   });
 
   it('lists the entities that an empty hub has gained on "Try again"', async () => {

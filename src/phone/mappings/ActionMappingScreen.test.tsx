@@ -66,7 +66,7 @@ describe('Test', () => {
 
     await pressButton(app, 'Test Flick up');
 
-    expect(app.hub.serviceCalls).toEqual([
+    expect(app.hub.listServiceCalls()).toEqual([
       { service: 'light.turn_on', entityId: 'light.floor_lamp', data: { brightness_step_pct: 20 } },
     ]);
   });
@@ -102,7 +102,7 @@ describe('Test', () => {
     await pressButton(app, 'Test Tap');
     await pressButton(app, 'Test Tap');
 
-    expect(app.hub.serviceCalls).toHaveLength(1);
+    expect(app.hub.listServiceCalls()).toHaveLength(1);
   });
 
   it('simulates the action in demo mode', async () => {
@@ -120,7 +120,7 @@ describe('Test', () => {
     await pressButton(app, 'Test Single snap');
     await pressButton(app, 'Cancel');
 
-    expect(app.hub.serviceCalls).toEqual([]);
+    expect(app.hub.listServiceCalls()).toEqual([]);
   });
 
   it('unlocks after the confirmation', async () => {
@@ -129,7 +129,7 @@ describe('Test', () => {
     await pressButton(app, 'Test Single snap');
     await pressButton(app, 'Run test');
 
-    expect(app.hub.serviceCalls).toMatchObject([{ service: 'lock.unlock' }]);
+    expect(app.hub.listServiceCalls()).toMatchObject([{ service: 'lock.unlock' }]);
   });
 });
 

@@ -177,7 +177,7 @@ describe('a custom service', () => {
     await advanceTime(0);
 
     expect(screen.getByText('Run this action now?')).toBeOnTheScreen();
-    expect(hub.serviceCalls).toEqual([]);
+    expect(hub.listServiceCalls()).toEqual([]);
   });
 });
 
@@ -189,7 +189,7 @@ describe('the sheet', () => {
     pressButton('Test');
     await advanceTime(0);
 
-    expect(hub.serviceCalls).toMatchObject([{ service: 'light.turn_on' }]);
+    expect(hub.listServiceCalls()).toMatchObject([{ service: 'light.turn_on' }]);
     expect(getHome().mappings).toEqual([]);
   });
 

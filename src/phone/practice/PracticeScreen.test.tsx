@@ -24,7 +24,7 @@ it('sends no service call to the hub', async () => {
 
   await apps.performGesture('snap');
 
-  expect(apps.hub.serviceCalls).toEqual([]);
+  expect(apps.hub.listServiceCalls()).toEqual([]);
 });
 
 it('explains a snap below the threshold', async () => {

@@ -101,7 +101,7 @@ it('recognizes a gesture in practice without calling the hub', async () => {
   await performGesture('snap');
 
   expect(watch.getByText('Recognized')).toBeOnTheScreen();
-  expect(hub.serviceCalls).toEqual([]);
+  expect(hub.listServiceCalls()).toEqual([]);
 });
 
 describe('the first run', () => {

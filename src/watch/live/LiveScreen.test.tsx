@@ -74,7 +74,7 @@ it('offers the previous device as a separate button', async () => {
   fireEvent.press(watch.getByRole('button', { name: 'Previous device: Floor lamp' }));
   await advanceTime(0);
 
-  expect(hub.serviceCalls).toMatchObject([{ entityId: LAMP.entityId }]);
+  expect(hub.listServiceCalls()).toMatchObject([{ entityId: LAMP.entityId }]);
 });
 
 it('opens a garage door after a press and hold', async () => {
@@ -85,7 +85,7 @@ it('opens a garage door after a press and hold', async () => {
   await userEvent.longPress(watch.getByText('Hold to confirm'), { duration: HOLD_DURATION_MS });
   await advanceTime(0);
 
-  expect(hub.serviceCalls).toMatchObject([{ service: 'cover.open_cover' }]);
+  expect(hub.listServiceCalls()).toMatchObject([{ service: 'cover.open_cover' }]);
 });
 
 it('names the route through the phone when the watch has no network', async () => {

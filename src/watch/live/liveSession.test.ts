@@ -16,7 +16,7 @@ describe('gestures', () => {
 
     await performGesture('snap');
 
-    expect(hub.serviceCalls).toEqual([
+    expect(hub.listServiceCalls()).toEqual([
       { service: 'light.toggle', entityId: LAMP.entityId, data: {} },
     ]);
   });
@@ -73,7 +73,7 @@ describe('gestures', () => {
 
     await performGesture('rotate', 700, { rotationSign: -1 });
 
-    expect(hub.serviceCalls).toMatchObject([{ data: { brightness_step_pct: -20 } }]);
+    expect(hub.listServiceCalls()).toMatchObject([{ data: { brightness_step_pct: -20 } }]);
   });
 
   it.each([

@@ -18,7 +18,7 @@ it('sends a tap to the chosen device', async () => {
 
   await userEvent.press(watch.getByText('Tap only'));
 
-  expect(hub.serviceCalls).toMatchObject([{ entityId: TELEVISION.entityId }]);
+  expect(hub.listServiceCalls()).toMatchObject([{ entityId: TELEVISION.entityId }]);
 });
 
 it('opens from Live with the last chosen device checked', async () => {
