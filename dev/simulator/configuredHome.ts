@@ -1,7 +1,6 @@
-import { systemClock } from '../../src/core/clock';
 import { importEntities } from '../../src/core/hub/importEntities';
 import { EMPTY_HOME, type Home } from '../../src/core/model/home';
-import { createId } from '../../test/fixtures/factories';
+import { RECORD_CONTEXT } from '../../test/fixtures/factories';
 import { FAKE_HUB_AREAS, FAKE_HUB_ENTITIES } from '../fakeHub/fakeHubHome';
 
 /** Each area of the fake hub has four devices. */
@@ -15,8 +14,7 @@ export function createConfiguredHome(): Home {
       (entity) => ({ entity, roomName: area.name }),
     ),
   );
-  const context = { clock: systemClock, createId };
-  const home = importEntities(EMPTY_HOME, items, { roomId: null, isDemo: false }, context);
+  const home = importEntities(EMPTY_HOME, items, { roomId: null, isDemo: false }, RECORD_CONTEXT);
   return {
     ...home,
     rooms: home.rooms.map((room) => ({

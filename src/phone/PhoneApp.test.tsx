@@ -1,12 +1,9 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressButton } from '../../test/harness/phoneInteractions';
 import { renderPhone } from '../../test/harness/renderApps';
 import { resetToRooms } from './common/resetToRooms';
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
-}
 
 describe('navigation', () => {
   it.each(['Training', 'Activity', 'Settings'])('opens the %s tab', async (name) => {
@@ -18,9 +15,9 @@ describe('navigation', () => {
   });
 
   it('leads from an unknown route to Rooms', async () => {
-    await renderPhone({ route: '/no-such-screen' });
+    const apps = await renderPhone({ route: '/no-such-screen' });
 
-    await pressButton('Go to Rooms');
+    await pressButton(apps, 'Go to Rooms');
 
     expect(screen.getByRole('tab', { name: 'Rooms' })).toBeSelected();
   });
@@ -46,23 +43,24 @@ describe('navigation', () => {
 
 describe('unsaved changes', () => {
   async function leaveEditedRoom() {
-    await renderPhone({ route: '/rooms/new' });
+    const apps = await renderPhone({ route: '/rooms/new' });
     await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Studio');
     await act(async () => router.back());
+    return apps;
   }
 
   it('keeps the draft after "Keep editing"', async () => {
-    await leaveEditedRoom();
+    const apps = await leaveEditedRoom();
 
-    await pressButton('Keep editing');
+    await pressButton(apps, 'Keep editing');
 
     expect(screen.getByDisplayValue('Studio')).toBeOnTheScreen();
   });
 
   it('completes the navigation after "Discard"', async () => {
-    await leaveEditedRoom();
+    const apps = await leaveEditedRoom();
 
-    await pressButton('Discard');
+    await pressButton(apps, 'Discard');
 
     expect(screen.getByText('No rooms yet')).toBeOnTheScreen();
   });
@@ -81,23 +79,23 @@ describe('unreadable storage', () => {
   });
 
   it('opens Rooms after the user continues without the data', async () => {
-    await renderPhone({ phoneStorage: { home: CORRUPT_DOCUMENT } });
+    const apps = await renderPhone({ phoneStorage: { home: CORRUPT_DOCUMENT } });
 
-    await pressButton('Continue without it');
-    await pressButton('Continue');
+    await pressButton(apps, 'Continue without it');
+    await pressButton(apps, 'Continue');
 
     expect(screen.getByText('No rooms yet')).toBeOnTheScreen();
   });
 });
 
 describe('error boundary', () => {
-  /** Returns a function that removes the cause of the error. */
   async function causeRenderError() {
-    const { syncStore } = (await renderPhone()).phoneRuntime;
+    const apps = await renderPhone();
+    const { syncStore } = apps.phoneRuntime;
     const { peerStatus } = syncStore.getState();
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
     await act(async () => syncStore.setState({ peerStatus: undefined }));
-    return () => syncStore.setState({ peerStatus });
+    return { apps, removeCause: () => syncStore.setState({ peerStatus }) };
   }
 
   afterEach(() => jest.mocked(console.error).mockRestore());
@@ -109,10 +107,10 @@ describe('error boundary', () => {
   });
 
   it('renders the app again after "Try again"', async () => {
-    const removeCause = await causeRenderError();
+    const { apps, removeCause } = await causeRenderError();
     removeCause();
 
-    await pressButton('Try again');
+    await pressButton(apps, 'Try again');
 
     expect(screen.getByText('No rooms yet')).toBeOnTheScreen();
   });

@@ -7,9 +7,17 @@ import type { RenderedApps } from './renderApps';
 /** Covers the watch's countdown and its second of stillness. */
 export const CAPTURE_DURATION_MS = 5_000;
 
-export async function pressButton({ phone, advanceTime }: RenderedApps, name: string | RegExp) {
-  fireEvent.press(phone.getByRole('button', { name }));
+export async function pressControl(
+  { phone, advanceTime }: RenderedApps,
+  role: string,
+  name: string | RegExp,
+) {
+  fireEvent.press(phone.getByRole(role, { name }));
   await advanceTime(0);
+}
+
+export function pressButton(apps: RenderedApps, name: string | RegExp) {
+  return pressControl(apps, 'button', name);
 }
 
 export async function typeSliderValue(apps: RenderedApps, label: string, text: string) {

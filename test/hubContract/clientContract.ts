@@ -1,8 +1,7 @@
-import { systemClock } from '../../src/core/clock';
 import { createEntityIndex } from '../../src/core/hub/entityIndex';
 import { importEntities } from '../../src/core/hub/importEntities';
 import { EMPTY_HOME } from '../../src/core/model/home';
-import { createId } from '../fixtures/factories';
+import { RECORD_CONTEXT } from '../fixtures/factories';
 import { AREA_ENTITY_IDS, AREA_NAME, UNAVAILABLE_ENTITY_ID, type HubFixture } from './contractHub';
 
 export function describeClientContract(hub: HubFixture) {
@@ -99,7 +98,7 @@ export function describeClientContract(hub: HubFixture) {
       const items = areaItems.map(({ entity, area }) => ({ entity, roomName: area?.name }));
       const options = { roomId: null, isDemo: false };
 
-      const home = importEntities(EMPTY_HOME, items, options, { clock: systemClock, createId });
+      const home = importEntities(EMPTY_HOME, items, options, RECORD_CONTEXT);
 
       const roomId = home.rooms[0]?.id;
       expect(home).toMatchObject({

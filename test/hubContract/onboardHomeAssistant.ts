@@ -1,23 +1,17 @@
 /** Creates the owner of the new Home Assistant instance at HUB_URL and prints an access token. */
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createLongLivedToken, postJson } from './homeAssistantAdmin';
+import { waitUntil } from './waitUntil';
 
 const STARTUP_TIMEOUT_MS = 300_000;
-const POLL_INTERVAL_MS = 500;
 
-async function waitUntil(description: string, isReady: () => Promise<boolean>): Promise<void> {
-  const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!(await isReady().catch(() => false))) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(`Timed out after ${STARTUP_TIMEOUT_MS} ms waiting until ${description}`);
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
+/** isReady rejects while the hub refuses connections. */
+function waitForStartup(description: string, isReady: () => Promise<boolean>): Promise<void> {
+  return waitUntil(description, () => isReady().catch(() => false), STARTUP_TIMEOUT_MS);
 }
 
 async function onboardHomeAssistant(baseUrl: string): Promise<string> {
-  await waitUntil(
+  await waitForStartup(
     'onboarding is served',
     async () => (await fetch(`${baseUrl}/api/onboarding`)).ok,
   );
@@ -32,7 +26,7 @@ async function onboardHomeAssistant(baseUrl: string): Promise<string> {
   });
   const token = await createLongLivedToken(baseUrl, auth_code);
 
-  await waitUntil('every integration has started', async () => {
+  await waitForStartup('every integration has started', async () => {
     const headers = { Authorization: `Bearer ${token}` };
     const config = await (await fetch(`${baseUrl}/api/config`, { headers })).json();
     return config.state === 'RUNNING';

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { median } from 'simple-statistics';
 
@@ -16,6 +15,7 @@ import { createDevice, createHome, createMapping } from '../fixtures/factories';
 import { seedPhone, seedWatch } from '../harness/seedApps';
 import { createSyntheticArm } from '../synthetic/syntheticArm';
 import { readHubCredentials } from './hubCredentials';
+import { waitUntil } from './waitUntil';
 
 const CLIP_PATH = 'cuba/unknown/snap_06.csv';
 const CLIP_SAMPLE_RATE_HZ = 1000 / 30;
@@ -31,11 +31,6 @@ const watchServices = createFakeWatchServices({ ...serviceOptions, watchLink: li
 const phoneRuntime = createPhoneRuntime(phoneServices);
 const watchRuntime = createWatchRuntime(watchServices);
 const stopLiveSession = createLiveSession(watchRuntime).start();
-
-async function waitUntil(isDone: () => boolean) {
-  const deadlineMs = Date.now() + 10_000;
-  while (!isDone() && Date.now() < deadlineMs) await sleep(20);
-}
 
 /** Returns the clip's acceleration less its gravity, which is the median of each axis. */
 function readLinearAccelerations() {
@@ -71,10 +66,16 @@ beforeAll(async () => {
   await hubClient.callService({ service: 'light.turn_off', entityId: ENTITY_ID, data: {} });
   await seedPhone(phoneRuntime, { home }, credentials);
   seedWatch(watchRuntime, {});
-  await waitUntil(() => watchRuntime.routeStore.getState().route === 'direct');
+  await waitUntil(
+    'the route is direct',
+    () => watchRuntime.routeStore.getState().route === 'direct',
+  );
 
   replaySnapAtLamp(watchServices.sensors.input);
-  await waitUntil(() => phoneRuntime.activityStore.getState().entries.length > 0);
+  await waitUntil(
+    'the action is logged',
+    () => phoneRuntime.activityStore.getState().entries.length > 0,
+  );
 });
 
 afterAll(() => {

@@ -1,5 +1,6 @@
 import { MAX_LOG_ENTRY_COUNT } from '../../src/core/model/limits';
-import { createConfiguredRuntimes, LAMP, TOGGLE_LAMP, type LinkedRuntimes } from './linkedRuntimes';
+import { LAMP } from '../fixtures/liveHome';
+import { createConfiguredRuntimes, TOGGLE_LAMP, type LinkedRuntimes } from './linkedRuntimes';
 
 let apps: LinkedRuntimes;
 

@@ -1,7 +1,8 @@
 import { createDemoEntity } from '../../src/core/demo/demoEntities';
 import { STORAGE_FAILURE } from '../../src/services/storage/documentStorage';
 import { PROBE_INTERVAL_MS } from '../../src/watch/runtime/hubProbe';
-import { createConfiguredRuntimes, HOME, LAMP, type LinkedRuntimes } from './linkedRuntimes';
+import { LAMP } from '../fixtures/liveHome';
+import { createConfiguredRuntimes, HOME, type LinkedRuntimes } from './linkedRuntimes';
 
 let apps: LinkedRuntimes;
 

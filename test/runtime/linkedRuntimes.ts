@@ -9,9 +9,9 @@ import { createFakeWatchLink } from '../fakes/fakeWatchLink';
 import { createManualClock } from '../fakes/manualClock';
 import { createSimulatedHub, HUB_CREDENTIALS } from '../fakes/simulatedHub';
 import { createDevice, createHome, createMapping, createRoom } from '../fixtures/factories';
+import { LAMP } from '../fixtures/liveHome';
 import { createAppProcess } from './appProcess';
 
-export const LAMP = createDevice({ id: 'lamp', entityId: 'light.floor_lamp' });
 const THERMOSTAT = createDevice({
   id: 'thermostat',
   name: 'Thermostat',

@@ -2,9 +2,9 @@ import { createFailedOutcome, OFFLINE_OUTCOME } from '../../src/core/actions/fai
 import { PENDING_TARGET_TIMEOUT_MS } from '../../src/core/actions/pendingTargets';
 import { HUB_TIMEOUT_MS } from '../../src/core/hub/hubClient';
 import { PROBE_INTERVAL_MS } from '../../src/watch/runtime/hubProbe';
+import { LAMP } from '../fixtures/liveHome';
 import {
   createConfiguredRuntimes,
-  LAMP,
   STEP_THERMOSTAT,
   TOGGLE_LAMP,
   type LinkedRuntimes,

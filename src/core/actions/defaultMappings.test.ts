@@ -1,12 +1,9 @@
-import { createManualClock } from '../../../test/fakes/manualClock';
-import { createDevice, createEntity, createId } from '../../../test/fixtures/factories';
+import { createDevice, createEntity, RECORD_CONTEXT } from '../../../test/fixtures/factories';
 import { createDefaultMappings } from './defaultMappings';
-
-const context = { clock: createManualClock(), createId };
 
 function createMappingsFor(entityId: string, attributes = {}, deviceClass: string | null = null) {
   const device = createDevice({ entityId, deviceClass });
-  return createDefaultMappings(device, createEntity({ entityId, attributes }), context);
+  return createDefaultMappings(device, createEntity({ entityId, attributes }), RECORD_CONTEXT);
 }
 
 describe('createDefaultMappings', () => {

@@ -1,15 +1,13 @@
-import { createId } from '../../../test/fixtures/factories';
-import { systemClock } from '../clock';
+import { RECORD_CONTEXT } from '../../../test/fixtures/factories';
 import { EMPTY_HOME, homeSchema } from '../model/home';
 import { hasDirection } from '../model/zone';
 import { addSampleHome } from './sampleHome';
 
-const context = { clock: systemClock, createId };
 const translateName = (nameKey: string) => nameKey.toUpperCase();
 const { home, newEntities } = addSampleHome(
   { home: EMPTY_HOME, entities: [] },
   translateName,
-  context,
+  RECORD_CONTEXT,
 );
 
 it('returns a valid home', () => {
@@ -31,13 +29,21 @@ it('creates a demo entity for every device', () => {
 });
 
 it('reuses the entities of a sample home whose devices were deleted', () => {
-  const result = addSampleHome({ home: EMPTY_HOME, entities: newEntities }, translateName, context);
+  const result = addSampleHome(
+    { home: EMPTY_HOME, entities: newEntities },
+    translateName,
+    RECORD_CONTEXT,
+  );
 
   expect(result.newEntities).toEqual([]);
 });
 
 it('never links two devices to one entity', () => {
-  const { devices } = addSampleHome({ home, entities: newEntities }, translateName, context).home;
+  const { devices } = addSampleHome(
+    { home, entities: newEntities },
+    translateName,
+    RECORD_CONTEXT,
+  ).home;
 
   expect(new Set(devices.map(({ entityId }) => entityId)).size).toBe(devices.length);
 });

@@ -1,8 +1,6 @@
-import { createManualClock } from '../../../test/fakes/manualClock';
-import { createHome, createId, createMapping } from '../../../test/fixtures/factories';
+import { createHome, createMapping, RECORD_CONTEXT } from '../../../test/fixtures/factories';
 import { deleteMapping, setMapping } from './mappingEdits';
 
-const context = { clock: createManualClock(), createId };
 const snapMapping = createMapping({ deviceId: 'lamp', trigger: 'snap' });
 const otherMappings = [
   createMapping({ deviceId: 'lamp', trigger: 'tap' }),
@@ -12,7 +10,7 @@ const home = createHome({ mappings: [snapMapping, ...otherMappings] });
 
 describe('setMapping', () => {
   it('adds a mapping for a trigger that has none', () => {
-    const { mappings } = setMapping(home, { ...snapMapping, trigger: 'rotate' }, context);
+    const { mappings } = setMapping(home, { ...snapMapping, trigger: 'rotate' }, RECORD_CONTEXT);
 
     expect(new Set(mappings.map(({ id }) => id)).size).toBe(4);
   });
@@ -20,7 +18,7 @@ describe('setMapping', () => {
   it('replaces the mapping of the same device and trigger', () => {
     const changedMapping = { ...snapMapping, service: 'light.turn_off' };
 
-    const { mappings } = setMapping(home, changedMapping, context);
+    const { mappings } = setMapping(home, changedMapping, RECORD_CONTEXT);
 
     expect(mappings).toEqual([...otherMappings, changedMapping]);
   });

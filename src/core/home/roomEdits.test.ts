@@ -1,20 +1,19 @@
 import {
   createDevice,
   createHome,
-  createId,
   createMapping,
   createPosition,
   createRoom,
+  RECORD_CONTEXT,
   ROOM_ID,
 } from '../../../test/fixtures/factories';
-import { systemClock } from '../clock';
 import { createEmptyRoom, deleteRoom } from './roomEdits';
 
 describe('createEmptyRoom', () => {
   it('sorts the room after the largest sortOrder', () => {
     const rooms = [createRoom({ sortOrder: 7 }), createRoom({ id: 'hall', sortOrder: 2 })];
 
-    const room = createEmptyRoom(rooms, 'Kitchen', { clock: systemClock, createId });
+    const room = createEmptyRoom(rooms, 'Kitchen', RECORD_CONTEXT);
 
     expect(room.sortOrder).toBe(8);
   });

@@ -2,10 +2,9 @@ import {
   createDevice,
   createEntity,
   createHome,
-  createId,
   createMapping,
+  RECORD_CONTEXT,
 } from '../../../test/fixtures/factories';
-import { systemClock } from '../clock';
 import type { Home } from '../model/home';
 import { setDeviceEntity } from './setDeviceEntity';
 
@@ -15,13 +14,7 @@ const mappings = [createMapping({ deviceId: lamp.id, service: 'light.turn_off' }
 function linkLamp(entityId: string, name = lamp.name): Home {
   const home = createHome({ devices: [{ ...lamp, name }], mappings });
   const entity = createEntity({ entityId, name: 'Corner' });
-  return setDeviceEntity(
-    home,
-    lamp.id,
-    entity,
-    { isDemo: false },
-    { clock: systemClock, createId },
-  );
+  return setDeviceEntity(home, lamp.id, entity, { isDemo: false }, RECORD_CONTEXT);
 }
 
 describe('setDeviceEntity', () => {

@@ -1,5 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import {
   createDevice,
   createHome,
@@ -8,11 +6,9 @@ import {
   TIMESTAMP,
 } from '../../../test/fixtures/factories';
 import { TEST_HUB_CREDENTIALS } from '../../../test/harness/createTestHub';
-import {
-  renderPhone,
-  type RenderedApps,
-  type RenderOptions,
-} from '../../../test/harness/renderApps';
+import { failStorageWrites } from '../../../test/harness/failStorageWrites';
+import { pressButton } from '../../../test/harness/phoneInteractions';
+import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 import { formatBackup, MAX_BACKUP_BYTES } from '../../core/backup/backup';
 import { parseBackup } from '../../core/backup/parseBackup';
 
@@ -29,46 +25,41 @@ function renderBackup(options: RenderOptions = {}) {
   return renderPhone({ route: '/backup', home: currentHome, ...options });
 }
 
-async function pressButton({ phone, advanceTime }: RenderedApps, name: string) {
-  fireEvent.press(phone.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
 async function renderWithPickedFile(text: string | null, options?: RenderOptions) {
-  const app = await renderBackup(options);
-  app.phoneServices.files.setPickedText(text);
-  await pressButton(app, 'Choose a backup file');
-  return app;
+  const apps = await renderBackup(options);
+  apps.phoneServices.files.setPickedText(text);
+  await pressButton(apps, 'Choose a backup file');
+  return apps;
 }
 
 describe('saving a backup', () => {
   it('shares a dated file that holds the home', async () => {
-    const app = await renderBackup();
+    const apps = await renderBackup();
 
-    await pressButton(app, 'Save backup');
+    await pressButton(apps, 'Save backup');
 
-    const [file] = app.phoneServices.files.sharedFiles;
+    const [file] = apps.phoneServices.files.sharedFiles;
     expect(file?.fileName).toMatch(/^tino-backup-2027-01-\d\d\.json$/);
     expect(parseBackup(file!.text)).toMatchObject({ backup: { home: currentHome } });
   });
 
   it('leaves the token out', async () => {
-    const app = await renderBackup();
+    const apps = await renderBackup();
 
-    await pressButton(app, 'Save backup');
+    await pressButton(apps, 'Save backup');
 
-    expect(app.phoneServices.files.sharedFiles[0]?.text).not.toContain(TEST_HUB_CREDENTIALS.token);
+    expect(apps.phoneServices.files.sharedFiles[0]?.text).not.toContain(TEST_HUB_CREDENTIALS.token);
   });
 
   it('reports a share sheet that fails', async () => {
-    const app = await renderBackup();
+    const apps = await renderBackup();
     jest
-      .spyOn(app.phoneServices.files, 'shareTextFile')
+      .spyOn(apps.phoneServices.files, 'shareTextFile')
       .mockResolvedValue({ ok: false, errorCode: 'share_failed' });
 
-    await pressButton(app, 'Save backup');
+    await pressButton(apps, 'Save backup');
 
-    expect(app.phone.getByText(/Couldn’t share the file/)).toBeOnTheScreen();
+    expect(apps.phone.getByText(/Couldn’t share the file/)).toBeOnTheScreen();
   });
 
   it('is not offered for an empty home', async () => {
@@ -87,11 +78,11 @@ describe('choosing a file', () => {
   });
 
   it('changes nothing when the preview is closed', async () => {
-    const app = await renderWithPickedFile(formatBackup(backup));
+    const apps = await renderWithPickedFile(formatBackup(backup));
 
-    await pressButton(app, 'Close');
+    await pressButton(apps, 'Close');
 
-    expect(app.getHome()).toEqual(currentHome);
+    expect(apps.getHome()).toEqual(currentHome);
   });
 
   it('shows no error when the picker is cancelled', async () => {
@@ -117,48 +108,46 @@ describe('choosing a file', () => {
 
 describe('restoring', () => {
   it('replaces the home', async () => {
-    const app = await renderWithPickedFile(formatBackup(backup));
+    const apps = await renderWithPickedFile(formatBackup(backup));
 
-    await pressButton(app, 'Restore');
+    await pressButton(apps, 'Restore');
 
-    expect(app.getHome()).toEqual(savedHome);
-    expect(app.phone.getByText('Backup restored')).toBeOnTheScreen();
+    expect(apps.getHome()).toEqual(savedHome);
+    expect(apps.phone.getByText('Backup restored')).toBeOnTheScreen();
   });
 
   it('syncs the home to the watch', async () => {
-    const app = await renderWithPickedFile(formatBackup(backup));
+    const apps = await renderWithPickedFile(formatBackup(backup));
 
-    await pressButton(app, 'Restore');
-    await app.advanceTime(1_000);
+    await pressButton(apps, 'Restore');
+    await apps.advanceTime(1_000);
 
-    expect(app.watchRuntime.snapshotStore.getState().snapshot?.home).toEqual(savedHome);
+    expect(apps.watchRuntime.snapshotStore.getState().snapshot?.home).toEqual(savedHome);
   });
 
   it('keeps the current home when storage fails', async () => {
-    const app = await renderWithPickedFile(formatBackup(backup));
-    jest.spyOn(app.phoneServices.storage, 'setString').mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+    const apps = await renderWithPickedFile(formatBackup(backup));
+    failStorageWrites(apps);
 
-    await pressButton(app, 'Restore');
+    await pressButton(apps, 'Restore');
 
-    expect(app.getHome()).toEqual(currentHome);
-    expect(app.phone.getByText('Nothing was restored')).toBeOnTheScreen();
+    expect(apps.getHome()).toEqual(currentHome);
+    expect(apps.phone.getByText('Nothing was restored')).toBeOnTheScreen();
   });
 
   it('unlinks the devices of a demo backup outside demo mode', async () => {
-    const app = await renderWithPickedFile(formatBackup({ ...backup, demoMode: true }));
+    const apps = await renderWithPickedFile(formatBackup({ ...backup, demoMode: true }));
 
-    await pressButton(app, 'Restore');
+    await pressButton(apps, 'Restore');
 
-    expect(app.getHome().devices).toEqual([{ ...deskLamp, entityId: null }]);
+    expect(apps.getHome().devices).toEqual([{ ...deskLamp, entityId: null }]);
   });
 
   it('simulates the restored devices in demo mode', async () => {
-    const app = await renderWithPickedFile(formatBackup(backup), { mode: 'demo' });
+    const apps = await renderWithPickedFile(formatBackup(backup), { mode: 'demo' });
 
-    await pressButton(app, 'Restore');
+    await pressButton(apps, 'Restore');
 
-    expect(app.phoneRuntime.entityStore.getState().entitiesById.has('light.desk_lamp')).toBe(true);
+    expect(apps.phoneRuntime.entityStore.getState().entitiesById.has('light.desk_lamp')).toBe(true);
   });
 });

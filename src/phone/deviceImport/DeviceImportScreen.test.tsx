@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDevice, createEntity, createHome, ROOM_ID } from '../../../test/fixtures/factories';
+import { failStorageWrites } from '../../../test/harness/failStorageWrites';
 import { pressButton } from '../../../test/harness/phoneInteractions';
 import {
   renderPhone,
@@ -122,9 +123,7 @@ describe('saving', () => {
   it('reports a failed save and keeps the selection', async () => {
     const apps = await renderImport();
     pressCheckbox('Bed light');
-    jest.spyOn(apps.phoneServices.storage, 'setString').mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+    failStorageWrites(apps);
 
     await pressButton(apps, 'Import 1 device');
 

@@ -1,11 +1,6 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import { ACTION_MAPPING_ROUTE, createMappedHome } from '../../../test/fixtures/actionMappingHome';
-import {
-  renderPhone,
-  type RenderedApps,
-  type RenderOptions,
-} from '../../../test/harness/renderApps';
+import { pressButton } from '../../../test/harness/phoneInteractions';
+import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 import { createProfile } from '../../../test/synthetic/syntheticTraining';
 import { clearEntityLinks } from '../../core/hub/entityLinks';
 
@@ -17,11 +12,6 @@ const lockHome = createMappedHome('lock.front_door', [
 
 function renderActions(options: RenderOptions = {}) {
   return renderPhone({ route: ACTION_MAPPING_ROUTE, home: lampHome, ...options });
-}
-
-async function pressButton({ phone, advanceTime }: RenderedApps, name: string | RegExp) {
-  fireEvent.press(phone.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 describe('the trigger cards', () => {
@@ -62,11 +52,11 @@ describe('the trigger cards', () => {
 
 describe('Test', () => {
   it('sends the mapped action once', async () => {
-    const app = await renderActions();
+    const apps = await renderActions();
 
-    await pressButton(app, 'Test Flick up');
+    await pressButton(apps, 'Test Flick up');
 
-    expect(app.hub.listServiceCalls()).toEqual([
+    expect(apps.hub.listServiceCalls()).toEqual([
       { service: 'light.turn_on', entityId: 'light.floor_lamp', data: { brightness_step_pct: 20 } },
     ]);
   });
@@ -75,11 +65,11 @@ describe('Test', () => {
     const home = createMappedHome('light.floor_lamp', [
       { service: 'light.turn_on', data: { brightness_pct: 60 } },
     ]);
-    const app = await renderActions({ home });
+    const apps = await renderActions({ home });
 
-    await pressButton(app, 'Test Single snap');
+    await pressButton(apps, 'Test Single snap');
 
-    expect(app.phone.getByText('On · 60%')).toBeOnTheScreen();
+    expect(apps.phone.getByText('On · 60%')).toBeOnTheScreen();
   });
 
   it.each([
@@ -87,49 +77,49 @@ describe('Test', () => {
     ['bad_request', 'Hub refused the action'],
     ['unauthorized', /^Enter a new token/],
   ] as const)('explains the failure %s', async (errorCode, expectedText) => {
-    const app = await renderActions();
-    app.hub.setFailure(errorCode);
+    const apps = await renderActions();
+    apps.hub.setFailure(errorCode);
 
-    await pressButton(app, 'Test Tap');
+    await pressButton(apps, 'Test Tap');
 
-    expect(app.phone.getByText(expectedText)).toBeOnTheScreen();
+    expect(apps.phone.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('ignores a second press while the first is running', async () => {
-    const app = await renderActions();
-    app.hub.setFailure('timeout');
+    const apps = await renderActions();
+    apps.hub.setFailure('timeout');
 
-    await pressButton(app, 'Test Tap');
-    await pressButton(app, 'Test Tap');
+    await pressButton(apps, 'Test Tap');
+    await pressButton(apps, 'Test Tap');
 
-    expect(app.hub.listServiceCalls()).toHaveLength(1);
+    expect(apps.hub.listServiceCalls()).toHaveLength(1);
   });
 
   it('simulates the action in demo mode', async () => {
-    const app = await renderActions({ mode: 'demo' });
+    const apps = await renderActions({ mode: 'demo' });
 
-    await pressButton(app, 'Test Tap');
+    await pressButton(apps, 'Test Tap');
 
-    expect(app.phone.getByText(/^Demo · On/)).toBeOnTheScreen();
-    expect(app.hub.requests).toEqual([]);
+    expect(apps.phone.getByText(/^Demo · On/)).toBeOnTheScreen();
+    expect(apps.hub.requests).toEqual([]);
   });
 
   it('does not unlock when the confirmation is cancelled', async () => {
-    const app = await renderActions({ home: lockHome });
+    const apps = await renderActions({ home: lockHome });
 
-    await pressButton(app, 'Test Single snap');
-    await pressButton(app, 'Cancel');
+    await pressButton(apps, 'Test Single snap');
+    await pressButton(apps, 'Cancel');
 
-    expect(app.hub.listServiceCalls()).toEqual([]);
+    expect(apps.hub.listServiceCalls()).toEqual([]);
   });
 
   it('unlocks after the confirmation', async () => {
-    const app = await renderActions({ home: lockHome });
+    const apps = await renderActions({ home: lockHome });
 
-    await pressButton(app, 'Test Single snap');
-    await pressButton(app, 'Run test');
+    await pressButton(apps, 'Test Single snap');
+    await pressButton(apps, 'Run test');
 
-    expect(app.hub.listServiceCalls()).toMatchObject([{ service: 'lock.unlock' }]);
+    expect(apps.hub.listServiceCalls()).toMatchObject([{ service: 'lock.unlock' }]);
   });
 });
 
@@ -153,13 +143,13 @@ describe('without the entity', () => {
   });
 
   it('offers the actions of the domain while the hub is unreachable', async () => {
-    const app = await renderActions({ route: undefined, hub: { entities: [] } });
-    app.hub.setFailure('unreachable');
-    await app.openRoute(ACTION_MAPPING_ROUTE);
+    const apps = await renderActions({ route: undefined, hub: { entities: [] } });
+    apps.hub.setFailure('unreachable');
+    await apps.openRoute(ACTION_MAPPING_ROUTE);
 
-    await pressButton(app, /^Double snap/);
+    await pressButton(apps, /^Double snap/);
 
-    expect(app.phone.getByRole('radio', { name: 'Set brightness' })).toBeOnTheScreen();
+    expect(apps.phone.getByRole('radio', { name: 'Set brightness' })).toBeOnTheScreen();
   });
 
   it('shows no cards for a deleted device', async () => {

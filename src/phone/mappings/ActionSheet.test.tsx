@@ -1,37 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ACTION_MAPPING_ROUTE, createMappedHome } from '../../../test/fixtures/actionMappingHome';
+import { failStorageWrites } from '../../../test/harness/failStorageWrites';
+import { pressButton, typeSliderValue } from '../../../test/harness/phoneInteractions';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 import type { ActionMapping } from '../../core/model/actionMapping';
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-/** Presses a button that saves the home, and waits for the sync that follows. */
-async function pressAndSync(name: string) {
-  pressButton(name);
-  await act(() => jest.advanceTimersByTimeAsync(0));
-}
 
 function selectOption(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));
 }
 
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getAllByLabelText(label).at(-1)!, text);
-}
-
-function typeSliderValue(label: string, text: string) {
-  pressButton(new RegExp(`^${label}:`));
-  typeText(label, text);
-  pressButton('Set');
-}
-
 function typeCustomService(serviceText: string, dataText: string) {
   selectOption('Custom service');
-  typeText('Service', serviceText);
-  typeText('Data (JSON)', dataText);
+  fireEvent.changeText(screen.getByLabelText('Service'), serviceText);
+  fireEvent.changeText(screen.getByLabelText('Data (JSON)'), dataText);
 }
 
 /** Opens the sheet of the single snap, which has no mapping unless mappings holds one. */
@@ -41,25 +23,25 @@ async function renderSheet(
   options?: RenderOptions,
 ) {
   const home = createMappedHome(entityId, mappings);
-  const app = await renderPhone({ route: ACTION_MAPPING_ROUTE, home, ...options });
-  pressButton(/^Single snap/);
-  return app;
+  const apps = await renderPhone({ route: ACTION_MAPPING_ROUTE, home, ...options });
+  await pressButton(apps, /^Single snap/);
+  return apps;
 }
 
 describe('the action list', () => {
   it('omits what the entity does not support', async () => {
-    await renderSheet('cover.garage_door');
+    const apps = await renderSheet('cover.garage_door');
 
     expect(screen.queryByRole('radio', { name: 'Set position' })).toBeNull();
   });
 
   it('has one entry for both directions of a step under Rotate', async () => {
-    await renderPhone({
+    const apps = await renderPhone({
       route: ACTION_MAPPING_ROUTE,
       home: createMappedHome('light.floor_lamp', []),
     });
 
-    pressButton(/^Rotate/);
+    await pressButton(apps, /^Rotate/);
 
     expect(screen.getByRole('radio', { name: /brighter|dimmer/i })).toHaveAccessibleName(
       'Brighter or dimmer',
@@ -81,51 +63,51 @@ describe('typed controls', () => {
     ['climate.thermostat', 'Set temperature', 'Temperature', '22,5', { temperature: 22.5 }],
     ['cover.window_blind', 'Set position', 'Position', '0', { position: 0 }],
   ])('save a number for %s: %s', async (entityId, actionName, label, text, expectedData) => {
-    const { getHome } = await renderSheet(entityId);
+    const apps = await renderSheet(entityId);
 
     selectOption(actionName);
-    typeSliderValue(label, text);
-    await pressAndSync('Save');
+    await typeSliderValue(apps, label, text);
+    await pressButton(apps, 'Save');
 
-    expect(getHome().mappings[0]?.data).toEqual(expectedData);
+    expect(apps.getHome().mappings[0]?.data).toEqual(expectedData);
   });
 
   it("save one of the thermostat's modes", async () => {
-    const { getHome } = await renderSheet('climate.thermostat');
+    const apps = await renderSheet('climate.thermostat');
 
     selectOption('Set mode');
     selectOption('Cool');
-    await pressAndSync('Save');
+    await pressButton(apps, 'Save');
 
-    expect(getHome().mappings[0]?.data).toEqual({ hvac_mode: 'cool' });
+    expect(apps.getHome().mappings[0]?.data).toEqual({ hvac_mode: 'cool' });
   });
 
   it('keep the ends of a temperature range in order', async () => {
-    const { getHome } = await renderSheet('climate.thermostat', [], { hub: { entities: [] } });
+    const apps = await renderSheet('climate.thermostat', [], { hub: { entities: [] } });
 
     selectOption('Set temperature range');
-    typeSliderValue('Heat to', '26');
-    await pressAndSync('Save');
+    await typeSliderValue(apps, 'Heat to', '26');
+    await pressButton(apps, 'Save');
 
-    expect(getHome().mappings[0]?.data).toEqual({ target_temp_low: 26, target_temp_high: 26 });
+    expect(apps.getHome().mappings[0]?.data).toEqual({ target_temp_low: 26, target_temp_high: 26 });
   });
 
   it('refuse a blank source when the sources are unknown', async () => {
-    await renderSheet('media_player.television', [], { hub: { entities: [] } });
+    const apps = await renderSheet('media_player.television', [], { hub: { entities: [] } });
 
     selectOption('Switch source');
-    await pressAndSync('Save');
+    await pressButton(apps, 'Save');
 
     expect(screen.getByText('Enter the name as Home Assistant shows it.')).toBeOnTheScreen();
   });
 
   it('follow an edit of the JSON', async () => {
-    await renderSheet('light.floor_lamp');
+    const apps = await renderSheet('light.floor_lamp');
     selectOption('Set brightness');
 
-    pressButton('Service and data');
-    typeText('Data (JSON)', '{"brightness_pct": 80}');
-    pressButton('Service and data');
+    await pressButton(apps, 'Service and data');
+    fireEvent.changeText(screen.getByLabelText('Data (JSON)'), '{"brightness_pct": 80}');
+    await pressButton(apps, 'Service and data');
 
     expect(screen.getByRole('slider', { name: 'Brightness' })).toHaveAccessibilityValue({
       now: 80,
@@ -135,12 +117,12 @@ describe('typed controls', () => {
 
 describe('a custom service', () => {
   it('is saved as a phone keyboard types it', async () => {
-    const { getHome } = await renderSheet('light.floor_lamp');
+    const apps = await renderSheet('light.floor_lamp');
 
     typeCustomService('Light. turn_on', '{“effect”: “rainbow”}');
-    await pressAndSync('Save');
+    await pressButton(apps, 'Save');
 
-    expect(getHome().mappings).toMatchObject([
+    expect(apps.getHome().mappings).toMatchObject([
       { service: 'light.turn_on', data: { effect: 'rainbow' } },
     ]);
   });
@@ -151,83 +133,79 @@ describe('a custom service', () => {
     ['light.turn_on', '[1]', /^The data must be one object/],
     ['light.turn_on', '{"entity_id": "all"}', /^Remove entity_id/],
   ])('is refused with the cause: %s %s', async (serviceText, dataText, expectedMessage) => {
-    const { getHome } = await renderSheet('light.floor_lamp');
+    const apps = await renderSheet('light.floor_lamp');
 
     typeCustomService(serviceText, dataText);
-    await pressAndSync('Save');
+    await pressButton(apps, 'Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(getHome().mappings).toEqual([]);
+    expect(apps.getHome().mappings).toEqual([]);
   });
 
   it('keeps its draft after a refusal', async () => {
-    await renderSheet('light.floor_lamp');
+    const apps = await renderSheet('light.floor_lamp');
 
     typeCustomService('light.turn_on', '{"effect": ');
-    await pressAndSync('Save');
+    await pressButton(apps, 'Save');
 
     expect(screen.getByLabelText('Data (JSON)')).toHaveDisplayValue('{"effect": ');
   });
 
   it('needs the confirmation before Test moves a garage door', async () => {
-    const { hub, advanceTime } = await renderSheet('cover.garage_door');
+    const apps = await renderSheet('cover.garage_door');
 
     typeCustomService('homeassistant.toggle', '');
-    pressButton('Test');
-    await advanceTime(0);
+    await pressButton(apps, 'Test');
 
     expect(screen.getByText('Run this action now?')).toBeOnTheScreen();
-    expect(hub.listServiceCalls()).toEqual([]);
+    expect(apps.hub.listServiceCalls()).toEqual([]);
   });
 });
 
 describe('the sheet', () => {
   it('tests a draft without saving it', async () => {
-    const { hub, advanceTime, getHome } = await renderSheet('light.floor_lamp');
+    const apps = await renderSheet('light.floor_lamp');
 
     selectOption('Turn on');
-    pressButton('Test');
-    await advanceTime(0);
+    await pressButton(apps, 'Test');
 
-    expect(hub.listServiceCalls()).toMatchObject([{ service: 'light.turn_on' }]);
-    expect(getHome().mappings).toEqual([]);
+    expect(apps.hub.listServiceCalls()).toMatchObject([{ service: 'light.turn_on' }]);
+    expect(apps.getHome().mappings).toEqual([]);
   });
 
   it("replaces the trigger's mapping", async () => {
-    const { getHome } = await renderSheet('light.floor_lamp', [{ service: 'light.toggle' }]);
+    const apps = await renderSheet('light.floor_lamp', [{ service: 'light.toggle' }]);
 
-    pressButton(/Change/);
+    await pressButton(apps, /Change/);
     selectOption('Turn off');
-    await pressAndSync('Save');
+    await pressButton(apps, 'Save');
 
-    expect(getHome().mappings).toMatchObject([{ trigger: 'snap', service: 'light.turn_off' }]);
+    expect(apps.getHome().mappings).toMatchObject([{ trigger: 'snap', service: 'light.turn_off' }]);
   });
 
   it("removes the trigger's mapping", async () => {
-    const { getHome } = await renderSheet('light.floor_lamp', [{ service: 'light.toggle' }]);
+    const apps = await renderSheet('light.floor_lamp', [{ service: 'light.toggle' }]);
 
-    await pressAndSync('Remove action');
+    await pressButton(apps, 'Remove action');
 
-    expect(getHome().mappings).toEqual([]);
+    expect(apps.getHome().mappings).toEqual([]);
   });
 
   it('asks before discarding a draft', async () => {
-    await renderSheet('light.floor_lamp');
+    const apps = await renderSheet('light.floor_lamp');
     typeCustomService('light.turn_on', '');
 
-    pressButton('Close');
+    await pressButton(apps, 'Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('stays open with a message when storage fails', async () => {
-    const { phoneServices } = await renderSheet('light.floor_lamp');
-    jest.spyOn(phoneServices.storage, 'setString').mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+    const apps = await renderSheet('light.floor_lamp');
+    failStorageWrites(apps);
 
     selectOption('Turn on');
-    await pressAndSync('Save');
+    await pressButton(apps, 'Save');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });

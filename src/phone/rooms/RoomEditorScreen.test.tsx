@@ -2,6 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { createHomeWithDevices } from '../../../test/fixtures/createHomeWithDevices';
 import { createPosition, ROOM_ID } from '../../../test/fixtures/factories';
+import { failStorageWrites } from '../../../test/harness/failStorageWrites';
 import {
   CAPTURE_DURATION_MS,
   pressButton,
@@ -41,9 +42,7 @@ describe('a new room', () => {
 
   it('keeps its draft when storage fails', async () => {
     const apps = await renderPhone({ route: '/rooms/new' });
-    jest.spyOn(apps.phoneServices.storage, 'setString').mockImplementation(() => {
-      throw new Error('storage is full');
-    });
+    failStorageWrites(apps);
 
     fireEvent.changeText(apps.phone.getByLabelText('Name'), 'Office');
     await pressButton(apps, 'Save');

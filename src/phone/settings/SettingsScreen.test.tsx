@@ -1,7 +1,9 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
 import { createHome, createRoom } from '../../../test/fixtures/factories';
+import { failStorageWrites } from '../../../test/harness/failStorageWrites';
+import { pressButton, pressControl } from '../../../test/harness/phoneInteractions';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
 import { PALETTES } from '../../theme/tokens';
 
@@ -10,10 +12,6 @@ const home = createHome({ rooms: [createRoom()] });
 async function renderSettings(options: RenderOptions = {}) {
   const apps = await renderPhone({ route: '/settings', home, ...options });
   return { ...apps, getSettings: () => apps.phoneRuntime.settingsStore.getState().settings };
-}
-
-function pressControl(role: string, name: string | RegExp) {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 describe('hub row', () => {
@@ -45,17 +43,17 @@ describe('preferences', () => {
     ['Confirm state', { confirmState: false }],
     ['Instant snap', { instantSnap: true }],
   ])('saves the "%s" switch', async (name, expected) => {
-    const { getSettings } = await renderSettings();
+    const apps = await renderSettings();
 
-    await pressControl('switch', name);
+    await pressControl(apps, 'switch', name);
 
-    expect(getSettings()).toMatchObject(expected);
+    expect(apps.getSettings()).toMatchObject(expected);
   });
 
   it('applies Spanish at once', async () => {
-    await renderSettings();
+    const apps = await renderSettings();
 
-    await pressControl('radio', 'Español');
+    await pressControl(apps, 'radio', 'Español');
 
     expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
   });
@@ -64,9 +62,9 @@ describe('preferences', () => {
     ['Light', PALETTES.light.foreground],
     ['Dark', PALETTES.dark.foreground],
   ])('applies the %s palette at once', async (name, color) => {
-    await renderSettings();
+    const apps = await renderSettings();
 
-    await pressControl('radio', name);
+    await pressControl(apps, 'radio', name);
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color });
   });
@@ -78,15 +76,14 @@ describe('preferences', () => {
   });
 
   it('retries a failed write on request', async () => {
-    const { phoneServices, getSettings } = await renderSettings();
-    jest.spyOn(phoneServices.storage, 'setString').mockImplementationOnce(() => {
-      throw new Error('ENOSPC');
-    });
-    await pressControl('switch', 'Instant snap');
+    const apps = await renderSettings();
+    const storageSpy = failStorageWrites(apps);
+    await pressControl(apps, 'switch', 'Instant snap');
+    storageSpy.mockRestore();
 
-    await pressControl('button', 'Try again');
+    await pressButton(apps, 'Try again');
 
-    expect(getSettings().instantSnap).toBe(true);
+    expect(apps.getSettings().instantSnap).toBe(true);
   });
 });
 
@@ -96,30 +93,30 @@ describe('demo mode', () => {
     ['demo', 'Leave demo', false],
     ['demo', 'Cancel', true],
   ] as const)('in %s mode, "%s" leaves demoMode %s', async (mode, buttonName, expected) => {
-    const { getSettings } = await renderSettings({ mode });
-    await pressControl('switch', 'Demo mode');
+    const apps = await renderSettings({ mode });
+    await pressControl(apps, 'switch', 'Demo mode');
 
-    await pressControl('button', buttonName);
+    await pressButton(apps, buttonName);
 
-    expect(getSettings().demoMode).toBe(expected);
+    expect(apps.getSettings().demoMode).toBe(expected);
   });
 });
 
 describe('Disconnect hub', () => {
   it('deletes the token after a confirmation', async () => {
-    const { phoneServices } = await renderSettings();
-    await pressControl('button', /Disconnect hub/);
+    const apps = await renderSettings();
+    await pressButton(apps, /Disconnect hub/);
 
-    await pressControl('button', 'Disconnect');
+    await pressButton(apps, 'Disconnect');
 
-    expect(phoneServices.secureStorage.secrets.size).toBe(0);
+    expect(apps.phoneServices.secureStorage.secrets.size).toBe(0);
   });
 
   it('warns beforehand when the watch is out of reach', async () => {
-    const { link } = await renderSettings();
-    await act(async () => link.setPeerState('out_of_reach'));
+    const apps = await renderSettings();
+    await act(async () => apps.link.setPeerState('out_of_reach'));
 
-    await pressControl('button', /Disconnect hub/);
+    await pressButton(apps, /Disconnect hub/);
 
     expect(screen.getByText(/Your watch is out of reach/)).toBeOnTheScreen();
   });
@@ -129,19 +126,19 @@ describe('Delete all data', () => {
   async function deleteAllDataWithoutWatch() {
     const apps = await renderSettings();
     await act(async () => apps.link.setPeerState('out_of_reach'));
-    await pressControl('button', /Delete all data/);
-    await pressControl('button', 'Delete everything');
+    await pressButton(apps, /Delete all data/);
+    await pressButton(apps, 'Delete everything');
     await apps.advanceTime(0);
     return apps;
   }
 
   it('keeps the home when cancelled', async () => {
-    const { getHome } = await renderSettings();
-    await pressControl('button', /Delete all data/);
+    const apps = await renderSettings();
+    await pressButton(apps, /Delete all data/);
 
-    await pressControl('button', 'Cancel');
+    await pressButton(apps, 'Cancel');
 
-    expect(getHome()).toEqual(home);
+    expect(apps.getHome()).toEqual(home);
   });
 
   it('says on Welcome that an unreachable watch is not cleared yet', async () => {
@@ -163,9 +160,9 @@ describe('Delete all data', () => {
 
 describe('About', () => {
   it.each(['Version 1.0.0', 'No ads, no tracking'])('shows "%s"', async (text) => {
-    await renderSettings();
+    const apps = await renderSettings();
 
-    await pressControl('button', /About and privacy/);
+    await pressButton(apps, /About and privacy/);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
   });

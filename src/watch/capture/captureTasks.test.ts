@@ -1,6 +1,6 @@
 import { createCaptureFixture, DIRECTION_CAPTURE_MS } from '../../../test/fixtures/captureFixture';
 import { ROOM_ID } from '../../../test/fixtures/factories';
-import { LAMP } from '../../../test/runtime/linkedRuntimes';
+import { LAMP } from '../../../test/fixtures/liveHome';
 import { parseRecordingCsv } from '../../core/recording/parseRecordingCsv';
 import { DIRECTION_INTERVAL_MS } from './directionTask';
 
