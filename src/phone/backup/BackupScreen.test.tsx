@@ -33,13 +33,21 @@ async function renderWithPickedFile(text: string | null, options?: RenderOptions
 }
 
 describe('saving a backup', () => {
-  it('shares a dated file that holds the home', async () => {
+  it('names the shared file by its date', async () => {
     const apps = await renderBackup();
 
     await pressButton(apps, 'Save backup');
 
     const [file] = apps.phoneServices.files.sharedFiles;
     expect(file?.fileName).toMatch(/^tino-backup-2027-01-\d\d\.json$/);
+  });
+
+  it('shares a file that holds the home', async () => {
+    const apps = await renderBackup();
+
+    await pressButton(apps, 'Save backup');
+
+    const [file] = apps.phoneServices.files.sharedFiles;
     expect(parseBackup(file!.text)).toMatchObject({ backup: { home: currentHome } });
   });
 
@@ -113,6 +121,13 @@ describe('restoring', () => {
     await pressButton(apps, 'Restore');
 
     expect(apps.getHome()).toEqual(savedHome);
+  });
+
+  it('confirms the restore', async () => {
+    const apps = await renderWithPickedFile(formatBackup(backup));
+
+    await pressButton(apps, 'Restore');
+
     expect(apps.phone.getByText('Backup restored')).toBeOnTheScreen();
   });
 
@@ -132,6 +147,14 @@ describe('restoring', () => {
     await pressButton(apps, 'Restore');
 
     expect(apps.getHome()).toEqual(currentHome);
+  });
+
+  it('reports a storage failure', async () => {
+    const apps = await renderWithPickedFile(formatBackup(backup));
+    failStorageWrites(apps);
+
+    await pressButton(apps, 'Restore');
+
     expect(apps.phone.getByText('Nothing was restored')).toBeOnTheScreen();
   });
 

@@ -43,7 +43,7 @@ it('follows the simulated state', async () => {
   expect(screen.getByText('On · 60%')).toBeOnTheScreen();
 });
 
-it('renames a device together with its entity', async () => {
+it('renames an entity', async () => {
   const apps = await renderDemoEntities({ home });
   await pressButton(apps, /^Floor lamp/);
 
@@ -51,6 +51,15 @@ it('renames a device together with its entity', async () => {
   await pressButton(apps, 'Save');
 
   expect(apps.getDemoState().entities).toMatchObject([{ name: 'Lava lamp' }]);
+});
+
+it('renames a device together with its entity', async () => {
+  const apps = await renderDemoEntities({ home });
+  await pressButton(apps, /^Floor lamp/);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Lava lamp');
+  await pressButton(apps, 'Save');
+
   expect(apps.getHome().devices).toMatchObject([{ name: 'Lava lamp' }]);
 });
 

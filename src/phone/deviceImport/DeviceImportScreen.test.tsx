@@ -48,10 +48,17 @@ describe('the list', () => {
     expect(screen.getByText('{{x}} <b>')).toBeOnTheScreen();
   });
 
-  it('shows a sensor only when asked', async () => {
+  it('hides a sensor by default', async () => {
+    const apps = await renderImport();
+
+    await searchEntities(apps, 'outdoor');
+
+    expect(queryCheckbox('Outdoor temperature')).toBeNull();
+  });
+
+  it('shows a sensor on request', async () => {
     const apps = await renderImport();
     await searchEntities(apps, 'outdoor');
-    expect(queryCheckbox('Outdoor temperature')).toBeNull();
 
     await pressButton(apps, 'Show 1 read-only entity');
 
@@ -120,7 +127,7 @@ describe('saving', () => {
     expect(apps.getHome().devices).toMatchObject([{ roomId: ROOM_ID }]);
   });
 
-  it('reports a failed save and keeps the selection', async () => {
+  it('reports a failed save', async () => {
     const apps = await renderImport();
     pressCheckbox('Bed light');
     failStorageWrites(apps);
@@ -128,6 +135,15 @@ describe('saving', () => {
     await pressButton(apps, 'Import 1 device');
 
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  });
+
+  it('keeps the selection after a failed save', async () => {
+    const apps = await renderImport();
+    pressCheckbox('Bed light');
+    failStorageWrites(apps);
+
+    await pressButton(apps, 'Import 1 device');
+
     expect(queryCheckbox('Bed light')).toBeChecked();
   });
 });
@@ -166,7 +182,7 @@ describe('without a list', () => {
   });
 });
 
-it('imports a new demo device without a request', async () => {
+it('imports a new demo device', async () => {
   const apps = await renderImport({ mode: 'demo' });
 
   await pressButton(apps, 'Add demo device');
@@ -174,5 +190,14 @@ it('imports a new demo device without a request', async () => {
   await pressButton(apps, 'Import 1 device');
 
   expect(apps.getHome().devices).toMatchObject([{ entityId: 'light.lamp', lastHubEntityId: null }]);
+});
+
+it('makes no request while importing a demo device', async () => {
+  const apps = await renderImport({ mode: 'demo' });
+
+  await pressButton(apps, 'Add demo device');
+  await pressButton(apps, 'Add');
+  await pressButton(apps, 'Import 1 device');
+
   expect(apps.hub.requests).toEqual([]);
 });

@@ -95,12 +95,19 @@ describe('Point now', () => {
 });
 
 describe('Device Editor', () => {
-  it('warns of an overlap and still saves', async () => {
+  it('warns of an overlap', async () => {
     const apps = await renderPhone({ home, route });
 
     await typeSliderValue(apps, 'Bearing', '78');
 
     expect(apps.phone.getByText('Overlaps Television by 8°')).toBeOnTheScreen();
+  });
+
+  it('saves a zone that overlaps another', async () => {
+    const apps = await renderPhone({ home, route });
+
+    await typeSliderValue(apps, 'Bearing', '78');
+
     expect(await saveLamp(apps)).toMatchObject({ bearingDeg: 78 });
   });
 

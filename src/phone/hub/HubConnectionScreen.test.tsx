@@ -30,13 +30,21 @@ describe('a new connection', () => {
     expect(apps.hub.requests).toEqual([]);
   });
 
-  it('saves the normalized address when the test passes', async () => {
+  it('shows OK when the test passes', async () => {
     const apps = await renderNewConnection();
     fillForm({ address: ` ${ADDRESS}/lovelace/0 ` });
 
     await pressButton(apps, 'Test');
 
     expect(screen.getByText('OK')).toBeOnTheScreen();
+  });
+
+  it('saves the normalized address when the test passes', async () => {
+    const apps = await renderNewConnection();
+    fillForm({ address: ` ${ADDRESS}/lovelace/0 ` });
+
+    await pressButton(apps, 'Test');
+
     expect(getConnection(apps)?.baseUrl).toBe(`http://${ADDRESS}`);
   });
 

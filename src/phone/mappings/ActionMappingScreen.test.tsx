@@ -101,6 +101,13 @@ describe('Test', () => {
     await pressButton(apps, 'Test Tap');
 
     expect(apps.phone.getByText(/^Demo · On/)).toBeOnTheScreen();
+  });
+
+  it('makes no request in demo mode', async () => {
+    const apps = await renderActions({ mode: 'demo' });
+
+    await pressButton(apps, 'Test Tap');
+
     expect(apps.hub.requests).toEqual([]);
   });
 

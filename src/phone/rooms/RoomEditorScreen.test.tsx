@@ -40,7 +40,7 @@ describe('a new room', () => {
     expect(apps.getHome().rooms).toEqual([]);
   });
 
-  it('keeps its draft when storage fails', async () => {
+  it('reports a storage failure', async () => {
     const apps = await renderPhone({ route: '/rooms/new' });
     failStorageWrites(apps);
 
@@ -48,6 +48,15 @@ describe('a new room', () => {
     await pressButton(apps, 'Save');
 
     expect(apps.phone.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+  });
+
+  it('keeps its draft when storage fails', async () => {
+    const apps = await renderPhone({ route: '/rooms/new' });
+    failStorageWrites(apps);
+
+    fireEvent.changeText(apps.phone.getByLabelText('Name'), 'Office');
+    await pressButton(apps, 'Save');
+
     expect(apps.phone.getByLabelText('Name')).toHaveDisplayValue('Office');
   });
 });

@@ -95,12 +95,19 @@ describe('training', () => {
   });
 });
 
-it('recognizes a gesture in practice without calling the hub', async () => {
+it('shows a gesture that practice has recognized', async () => {
   const { watch, hub, performGesture } = await renderCapture({ mode: 'practice' });
 
   await performGesture('snap');
 
   expect(watch.getByText('Recognized')).toBeOnTheScreen();
+});
+
+it('does not call the hub in practice', async () => {
+  const { watch, hub, performGesture } = await renderCapture({ mode: 'practice' });
+
+  await performGesture('snap');
+
   expect(hub.listServiceCalls()).toEqual([]);
 });
 
