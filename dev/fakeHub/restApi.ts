@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { HubClient, ServiceCall } from '../../src/core/hub/hubClient';
 import type { HubEntity } from '../../src/core/hub/hubEntity';
@@ -9,7 +9,7 @@ import { createErrorReply, createJsonReply, type HttpReply, type HttpRequest } f
 const SERVICE_PATH_PATTERN = /^\/api\/services\/([^/]+)\/([^/]+)$/;
 const STATE_PATH_PATTERN = /^\/api\/states\/([^/]+)$/;
 
-const serviceBodySchema = z.looseObject({ entity_id: z.string() });
+const serviceBodySchema = z.object({ entity_id: z.string() }).passthrough();
 
 export function formatWireEntity({ entityId, name, state, attributes }: HubEntity): WireEntity {
   return { entity_id: entityId, state, attributes: { ...attributes, friendly_name: name } };

@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { WebSocketServer } from 'ws';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ServiceCall } from '../../src/core/hub/hubClient';
 import {

@@ -1,5 +1,5 @@
 import type { WebSocket } from 'ws';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { HubArea } from '../../src/core/hub/hubEntity';
 import { REGISTRY_COMMANDS } from '../../src/core/hub/parseAreas';
@@ -9,7 +9,7 @@ const HOME_ASSISTANT_VERSION = '2027.1.0';
 
 const clientMessageSchema = z.object({
   type: z.string(),
-  id: z.number().optional(),
+  id: z.number().finite().optional(),
   access_token: z.string().optional(),
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { HubCredentials } from '../../src/core/hub/hubClient';
 import { sendHubRequest } from '../../src/services/hub/sendHubRequest';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ServiceCall } from '../hub/hubClient';
 import {
@@ -15,7 +15,7 @@ export const actionCommandSchema = z.object({
   entityId: entityIdSchema,
   service: serviceNameSchema,
   data: mappingDataSchema,
-  rotationSign: z.literal([1, -1]).optional(),
+  rotationSign: z.union([z.literal(1), z.literal(-1)]).optional(),
 });
 
 export type ActionCommand = z.infer<typeof actionCommandSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { actionMappingSchema } from '../model/actionMapping';
 import { timestampSchema } from '../model/fields';
@@ -18,7 +18,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 const editedTimestampSchema = z
   .string()
   .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
-  .pipe(z.iso.datetime({ offset: true }))
+  .pipe(z.string().datetime({ offset: true }))
   .transform((text) => new Date(text).toJSON())
   .pipe(timestampSchema);
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { homeSchema, type Home } from '../model/home';
 import { normalizeName } from '../text/names';
@@ -15,10 +15,15 @@ export type BackupFailure = { ok: false } & (
   | { errorCode: 'invalid_record'; recordError: RecordError }
 );
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().min(1) });
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.number().finite().min(1),
+});
 
 /** The path of a schema issue within a record: `home`, the collection, the index, the field. */
-const recordPathSchema = z.tuple([z.literal('home'), homeSchema.keyof(), z.number()], z.unknown());
+const recordPathSchema = z
+  .tuple([z.literal('home'), homeSchema.keyof(), z.number()])
+  .rest(z.unknown());
 
 /** Decoded as UTF-8, a UTF-16 file contains NUL and a Windows-1252 file contains U+FFFD. */
 const DECODING_ERROR_PATTERN = /[\0\ufffd]/;

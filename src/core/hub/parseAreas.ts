@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { normalizeName } from '../text/names';
 import type { HubResult } from './hubClient';
@@ -33,7 +33,7 @@ const entityEntrySchema = z.object({
   ai: z.string().nullish(),
   di: z.string().nullish(),
   hb: z.boolean().nullish(),
-  ec: z.number().nullish(),
+  ec: z.number().finite().nullish(),
 });
 
 function parseValidEntries<Entry>(schema: z.ZodType<Entry>, values: unknown[]): Entry[] {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { entityIdSchema } from '../model/fields';
 import { MAX_ENTITY_COUNT } from '../model/limits';

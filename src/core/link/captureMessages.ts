@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { REJECTION_REASONS } from '../gestures/pipelineTypes';
 import { idSchema } from '../model/fields';
@@ -21,7 +21,9 @@ const captureRequestSchema = z.discriminatedUnion('mode', [
     roomId: idSchema.nullable(),
     positionId: idSchema.nullable(),
     /** The zero-based index of this capture in a guided series. */
-    step: z.object({ index: z.int().nonnegative(), count: z.int().positive() }).optional(),
+    step: z
+      .object({ index: z.number().int().nonnegative(), count: z.number().int().positive() })
+      .optional(),
   }),
   z.object({ mode: z.literal('training'), kind: z.enum(GESTURE_KINDS) }),
   z.object({ mode: z.literal('practice') }),
@@ -75,11 +77,11 @@ const captureRequestMessageSchema = z.object({
   type: z.literal('capture_request'),
   sessionId: idSchema,
   /** On the phone's clock. A late request cannot replace a session that started after it. */
-  startTimeMs: z.number(),
+  startTimeMs: z.number().finite(),
   request: captureRequestSchema,
   /** A watch that has lost the session resumes from these two counters. */
-  receivedEventCount: z.int().nonnegative(),
-  receivedSequenceNumber: z.int().nonnegative(),
+  receivedEventCount: z.number().int().nonnegative(),
+  receivedSequenceNumber: z.number().int().nonnegative(),
 });
 
 export type CaptureRequestMessage = z.infer<typeof captureRequestMessageSchema>;
@@ -87,13 +89,13 @@ export type CaptureRequestMessage = z.infer<typeof captureRequestMessageSchema>;
 const captureReportMessageSchema = z.object({
   type: z.literal('capture_report'),
   sessionId: idSchema,
-  sequenceNumber: z.int().positive(),
+  sequenceNumber: z.number().int().positive(),
   phase: capturePhaseSchema,
-  sampleRateHz: z.number().nonnegative().nullable(),
+  sampleRateHz: z.number().finite().nonnegative().nullable(),
   direction: directionSchema.nullable(),
   /** The room and position that the watch has selected. */
   location: captureLocationSchema.nullable(),
-  firstEventIndex: z.int().nonnegative(),
+  firstEventIndex: z.number().int().nonnegative(),
   events: z.array(captureEventSchema),
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseJson } from '../text/parseJson';
 import { MAX_PAYLOAD_BYTES } from './watchLink';
@@ -11,13 +11,13 @@ const MAX_BODY_LENGTH = MAX_PAYLOAD_BYTES - MAX_HEADER_LENGTH;
 export const MAX_FRAME_COUNT = 1_000;
 
 /** The only header field that every protocol version shares. */
-const versionHeaderSchema = z.object({ protocolVersion: z.int() });
+const versionHeaderSchema = z.object({ protocolVersion: z.number().int() });
 
 const frameHeaderSchema = z
   .object({
     messageId: z.string(),
-    frameIndex: z.int().nonnegative(),
-    frameCount: z.int().max(MAX_FRAME_COUNT),
+    frameIndex: z.number().int().nonnegative(),
+    frameCount: z.number().int().max(MAX_FRAME_COUNT),
   })
   .refine(({ frameIndex, frameCount }) => frameIndex < frameCount);
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { actionCommandSchema } from '../actions/actionCommand';
 import { actionLogEntrySchema } from '../model/actionLog';
@@ -53,11 +53,15 @@ const phoneMessageSchemas = [
   }),
   hubTokenSchema.extend({ type: z.literal('hub_token') }),
   z.object({ type: z.literal('demo_entities'), entities: z.array(demoEntitySchema) }),
-  z.object({ type: z.literal('clock_reply'), requestId: idSchema, phoneTimeMs: z.number() }),
+  z.object({
+    type: z.literal('clock_reply'),
+    requestId: idSchema,
+    phoneTimeMs: z.number().finite(),
+  }),
   z.object({
     type: z.literal('relay_reply'),
     requestId: idSchema,
-    phoneTimeMs: z.number(),
+    phoneTimeMs: z.number().finite(),
     /** Null when the phone refused deadlineMs, in which case it made no request. */
     execution: routeExecutionSchema.nullable(),
   }),
@@ -77,7 +81,7 @@ const watchMessageSchemas = [
     type: z.literal('relay_request'),
     requestId: idSchema,
     /** On the phone's clock. */
-    deadlineMs: z.number(),
+    deadlineMs: z.number().finite(),
     /** The hub that the watch means; null is the demo hub. */
     baseUrl: z.string().nullable(),
     command: actionCommandSchema,
@@ -85,7 +89,7 @@ const watchMessageSchemas = [
   z.object({
     type: z.literal('log_entries'),
     resetId: idSchema.nullable(),
-    watchTimeMs: z.number(),
+    watchTimeMs: z.number().finite(),
     entries: z.array(actionLogEntrySchema).max(MAX_LOG_ENTRY_COUNT),
   }),
 ] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '../model/fields';
 import { homeSchema } from '../model/home';
@@ -37,7 +37,7 @@ export function hasUnappliedReset(
 
 /** revision orders snapshots; checksum tells whether two devices hold the same content. */
 export const snapshotVersionSchema = z.object({
-  revision: z.int().nonnegative(),
+  revision: z.number().int().nonnegative(),
   checksum: z.string(),
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SENSOR_AVAILABILITIES } from '../sensors/samples';
 
@@ -13,11 +13,11 @@ export const watchReportSchema = z.object({
   route: routeSchema,
   /** Null until the watch has started its sensors once. */
   sensorAvailability: z.enum(SENSOR_AVAILABILITIES).nullable(),
-  sampleRateHz: z.number().nonnegative().nullable(),
-  roomCount: z.int().nonnegative(),
-  deviceCount: z.int().nonnegative(),
-  mappingCount: z.int().nonnegative(),
-  profileCount: z.int().nonnegative(),
+  sampleRateHz: z.number().finite().nonnegative().nullable(),
+  roomCount: z.number().int().nonnegative(),
+  deviceCount: z.number().int().nonnegative(),
+  mappingCount: z.number().int().nonnegative(),
+  profileCount: z.number().int().nonnegative(),
   /** The watch found a corrupt or newer stored document at its last launch. */
   hasUnreadableData: z.boolean(),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema, timestampSchema } from './fields';
 import { MAX_MAPPING_DATA_DEPTH, MAX_MAPPING_DATA_LENGTH } from './limits';
@@ -39,7 +39,7 @@ export const serviceNameSchema = z
 export const mappingDataSchema = z
   .record(z.string(), z.unknown())
   .refine((data) => findMappingDataError(data) === null, {
-    error: 'data must not set a target or exceed the length and depth limits',
+    message: 'data must not set a target or exceed the length and depth limits',
   });
 
 export const actionMappingSchema = z.object({

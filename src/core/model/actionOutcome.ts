@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { temperatureUnitSchema } from './hubConnection';
 
@@ -7,12 +7,12 @@ const entitySummarySchema = z.object({
   entityDomain: z.string(),
   state: z.string(),
   /** Brightness, volume, fan speed or cover position. */
-  levelPct: z.number().optional(),
+  levelPct: z.number().finite().optional(),
   isMuted: z.boolean().optional(),
   /** The unit of a numeric state, such as a sensor's `kWh`. */
   stateUnit: z.string().optional(),
   /** One target temperature, or the two ends of a range. */
-  temperatures: z.array(z.number()).max(2).optional(),
+  temperatures: z.array(z.number().finite()).max(2).optional(),
   temperatureUnit: temperatureUnitSchema.optional(),
 });
 

@@ -1,14 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { entityIdSchema, idSchema, nameSchema } from './fields';
-import { zoneSchema } from './zone';
+import { checkPitchOrder, zoneFieldsSchema } from './zone';
 
 export const DEVICE_DOMAINS = ['light', 'media_player', 'climate', 'switch', 'other'] as const;
 export type DeviceDomain = (typeof DEVICE_DOMAINS)[number];
 
 export const ZONE_COLOR_COUNT = 8;
 
-export const deviceSchema = zoneSchema.safeExtend({
+const deviceFieldsSchema = zoneFieldsSchema.extend({
   id: idSchema,
   roomId: idSchema.nullable(),
   name: nameSchema,
@@ -22,8 +22,10 @@ export const deviceSchema = zoneSchema.safeExtend({
   enabled: z.boolean(),
   /** The user's hold-to-confirm setting. Some services need the hold regardless of it. */
   requiresHold: z.boolean(),
-  colorIndex: z.int().min(0).lt(ZONE_COLOR_COUNT),
+  colorIndex: z.number().int().min(0).lt(ZONE_COLOR_COUNT),
 });
+
+export const deviceSchema = deviceFieldsSchema.superRefine(checkPitchOrder);
 
 export type Device = z.infer<typeof deviceSchema>;
 

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Clock } from '../clock';
 import { MAX_BEARING_DEG, MAX_NAME_LENGTH, MAX_PITCH_DEG } from './limits';
 
 export const idSchema = z.string().min(1).max(100);
 
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.string().datetime();
 
 /** The length counts code points, so an emoji is not counted as two UTF-16 units. */
 export const nameSchema = z

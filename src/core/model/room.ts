@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { headingDegSchema, idSchema, nameSchema, timestampSchema } from './fields';
 import { zoneSchema } from './zone';
@@ -14,7 +14,7 @@ export const roomSchema = z.object({
   id: idSchema,
   name: nameSchema,
   ...referenceFields,
-  sortOrder: z.int(),
+  sortOrder: z.number().int(),
   createdAt: timestampSchema,
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { headingDegSchema, pitchDegSchema } from './fields';
 
@@ -9,21 +9,30 @@ export function hasValidPitchBand(band: { pitchMinDeg: number; pitchMaxDeg: numb
   return band.pitchMinDeg < band.pitchMaxDeg;
 }
 
-/** The directions in which pointing selects a device. */
-export const zoneSchema = z
-  .object({
-    /** Null until a bearing is typed or captured. */
-    bearingDeg: headingDegSchema.nullable(),
-    zoneWidthDeg: z.number().min(MIN_ZONE_WIDTH_DEG).max(MAX_ZONE_WIDTH_DEG),
-    pitchMinDeg: pitchDegSchema,
-    pitchMaxDeg: pitchDegSchema,
-    /** An overhead zone depends on pitch alone, because heading is unreliable near the vertical. */
-    isOverhead: z.boolean(),
-  })
-  .refine(hasValidPitchBand, {
-    error: 'pitchMinDeg must be less than pitchMaxDeg',
+export const zoneFieldsSchema = z.object({
+  /** Null until a bearing is typed or captured. */
+  bearingDeg: headingDegSchema.nullable(),
+  zoneWidthDeg: z.number().min(MIN_ZONE_WIDTH_DEG).max(MAX_ZONE_WIDTH_DEG),
+  pitchMinDeg: pitchDegSchema,
+  pitchMaxDeg: pitchDegSchema,
+  /** An overhead zone depends on pitch alone, because heading is unreliable near the vertical. */
+  isOverhead: z.boolean(),
+});
+
+export function checkPitchOrder(
+  zone: z.infer<typeof zoneFieldsSchema>,
+  context: z.RefinementCtx,
+): void {
+  if (zone.pitchMinDeg < zone.pitchMaxDeg) return;
+  context.addIssue({
+    code: 'custom',
+    message: 'pitchMinDeg must be less than pitchMaxDeg',
     path: ['pitchMinDeg'],
   });
+}
+
+/** The directions in which pointing selects a device. */
+export const zoneSchema = zoneFieldsSchema.superRefine(checkPitchOrder);
 
 export type Zone = z.infer<typeof zoneSchema>;
 

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { poseMotionSchema, templateVectorSchema } from '../model/gestureProfile';
 
 /** In m/s², on the high-passed acceleration. */
-const peakSchema = z.number().nonnegative();
+const peakSchema = z.number().finite().nonnegative();
 
 const snapFeaturesSchema = z.object({
   peak: peakSchema,
@@ -24,14 +24,14 @@ export const trainingSampleSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('double_snap'),
     /** Null when no second snap followed. */
-    gapMs: z.number().nonnegative().nullable(),
+    gapMs: z.number().finite().nonnegative().nullable(),
     pose: poseMotionSchema,
   }),
   z.object({
     type: z.literal('movement'),
-    peakRadPerS: z.number().nonnegative(),
-    angleDeg: z.number().nonnegative(),
-    durationMs: z.number().nonnegative(),
+    peakRadPerS: z.number().finite().nonnegative(),
+    angleDeg: z.number().finite().nonnegative(),
+    durationMs: z.number().finite().nonnegative(),
     axisShares: templateVectorSchema,
     pose: poseMotionSchema,
   }),

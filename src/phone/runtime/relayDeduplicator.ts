@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '../../core/model/fields';
 import type { DocumentStorage } from '../../services/storage/documentStorage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { INITIAL_SNAPSHOT_VERSION, snapshotVersionSchema } from '../../core/link/snapshot';
@@ -12,7 +12,7 @@ export const SYNC_DOCUMENT_KEY = 'sync';
 
 const syncRecordSchema = z.object({
   version: snapshotVersionSchema,
-  acknowledgedRevision: z.int().nullable(),
+  acknowledgedRevision: z.number().int().nullable(),
   resetId: idSchema.nullable(),
   /** Still true at launch when the process was killed during "Delete all data". */
   isResetRunning: z.boolean(),

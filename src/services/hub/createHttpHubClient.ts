@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { HubClient, HubCredentials, HubFailure } from '../../core/hub/hubClient';
 import { parseEntity, parseEntityList } from '../../core/hub/parseEntities';

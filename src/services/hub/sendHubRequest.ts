@@ -1,5 +1,5 @@
 import axios, { type AxiosResponse } from 'axios';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   HUB_TIMEOUT_MS,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createMemoryStorage } from '../../../test/fakes/memoryStorage';
 import { createDocumentStorage, STORAGE_FAILURE } from './documentStorage';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Result } from '../../core/result';
 import type { KeyValueStorage } from '../serviceTypes';
@@ -8,7 +8,7 @@ const SCHEMA_VERSION = 1;
 const ARCHIVE_KEY_PREFIX = 'unreadable';
 
 const envelopeSchema = z.object({
-  schemaVersion: z.int().positive(),
+  schemaVersion: z.number().int().positive(),
   data: z.unknown().optional(),
 });
 

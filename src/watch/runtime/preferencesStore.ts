@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { idSchema } from '../../core/model/fields';
@@ -9,9 +9,9 @@ const preferencesSchema = z.object({
   roomId: idSchema.nullable(),
   positionId: idSchema.nullable(),
   chosenDeviceId: idSchema.nullable(),
-  forearmAxisSign: z.literal([1, -1]).nullable(),
+  forearmAxisSign: z.union([z.literal(1), z.literal(-1)]).nullable(),
   /** Re-align offsets by position ID, or by room ID for a room's default position. */
-  headingOffsetsDeg: z.record(idSchema, z.number()),
+  headingOffsetsDeg: z.record(idSchema, z.number().finite()),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   ENTITY_FEATURES,
@@ -37,13 +37,13 @@ function setTargets(thermostat: HubEntity, targets: Record<string, number>): Ser
 
 const setSingleTarget = requireFeatures(
   FEATURES.temperature,
-  defineService({ temperature: z.coerce.number() }, setTargets),
+  defineService({ temperature: z.coerce.number().finite() }, setTargets),
 );
 
 const setTargetRange = requireFeatures(
   FEATURES.temperatureRange,
   defineService(
-    { target_temp_low: z.coerce.number(), target_temp_high: z.coerce.number() },
+    { target_temp_low: z.coerce.number().finite(), target_temp_high: z.coerce.number().finite() },
     (thermostat, range) =>
       range.target_temp_low > range.target_temp_high
         ? { rejectionReason: 'The lower target temperature is above the upper one' }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { clamp } from '../../clamp';
 import { getNumberAttribute, isDimmable } from '../entityAttributes';
@@ -13,18 +13,18 @@ import {
 const MAX_BRIGHTNESS = 255;
 
 const turnOffShape = {
-  transition: z.coerce.number().optional(),
+  transition: z.coerce.number().finite().optional(),
   flash: z.enum(['short', 'long']).optional(),
 };
 
 const turnOnShape = {
   ...turnOffShape,
-  brightness: z.coerce.number().optional(),
+  brightness: z.coerce.number().finite().optional(),
   brightness_pct: percentageSchema.optional(),
-  brightness_step_pct: z.coerce.number().optional(),
-  color_temp_kelvin: z.coerce.number().positive().optional(),
+  brightness_step_pct: z.coerce.number().finite().optional(),
+  color_temp_kelvin: z.coerce.number().finite().positive().optional(),
   color_name: z.string().optional(),
-  rgb_color: z.array(z.number()).length(3).optional(),
+  rgb_color: z.array(z.number().finite()).length(3).optional(),
   effect: z.string().optional(),
 };
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { clamp } from '../../clamp';
 import { ENTITY_FEATURES, getNumberAttribute, hasFeatures } from '../entityAttributes';
