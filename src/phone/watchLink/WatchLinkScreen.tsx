@@ -49,7 +49,12 @@ export function WatchLinkScreen(): ReactElement {
     <EditorScreen title={t('watchLink.title')} footer={renderFooter()}>
       <Card className="items-center gap-3">
         <LinkIllustration status={status} hasWatchData={report !== null} />
-        <View role="status" aria-live="polite" className="items-center gap-2 self-stretch">
+        <View
+          role="status"
+          aria-live="polite"
+          collapsable={false}
+          className="items-center gap-2 self-stretch"
+        >
           <Text variant="title" className="text-center">
             {watchName}
           </Text>
