@@ -1,6 +1,7 @@
 import { ROOM_ID } from '../../test/fixtures/factories';
-import { clickButton, VARIED_HOME, pauseDuringMeasurement } from './roomFixtures';
+import { pauseDuringMeasurement } from './pauseClock';
 import { test } from './screenshotTest';
+import { VARIED_HOME } from './variedHome';
 
 const ROUTES_BY_STATE_NAME = {
   'device-needs-direction': '/devices/radio',
@@ -15,7 +16,7 @@ test('each kind of device', async ({ simulator, capturePhone }) => {
   for (const [stateName, route] of Object.entries(ROUTES_BY_STATE_NAME)) {
     await simulator.openRoute(route);
     await capturePhone(stateName);
-    await clickButton(simulator, 'Back');
+    await simulator.clickButton('Back');
   }
 });
 
@@ -23,27 +24,27 @@ test('editing a device', async ({ simulator, capturePhone }) => {
   const { phone } = simulator;
   await simulator.openApps({ home: VARIED_HOME, route: '/devices/floor-lamp' });
   await capturePhone('device-overlap');
-  await clickButton(simulator, 'Delete device');
+  await simulator.clickButton('Delete device');
   await capturePhone('device-delete');
-  await clickButton(simulator, 'Cancel');
+  await simulator.clickButton('Cancel');
 
   await simulator.aimAt({ headingDeg: 20, pitchDeg: 72 });
-  await clickButton(simulator, 'Point now');
+  await simulator.clickButton('Point now');
   await pauseDuringMeasurement(simulator);
   await capturePhone('device-capturing');
   await phone.getByText('Is Floor lamp overhead?').waitFor();
   await capturePhone('device-overhead-offer');
 
-  await clickButton(simulator, /^Highest tilt:/);
+  await simulator.clickButton(/^Highest tilt:/);
   await phone.getByRole('textbox', { name: 'Highest tilt' }).fill('10');
   await capturePhone('device-type-value');
-  await clickButton(simulator, 'Set');
-  await clickButton(simulator, 'Save');
+  await simulator.clickButton('Set');
+  await simulator.clickButton('Save');
   await phone.getByRole('switch', { name: 'Overhead' }).scrollIntoViewIfNeeded();
   await capturePhone('device-invalid-pitch');
   await phone.getByRole('button', { name: /^Room/ }).scrollIntoViewIfNeeded();
   await capturePhone('device-settings');
 
-  await clickButton(simulator, 'Back');
+  await simulator.clickButton('Back');
   await capturePhone('device-unsaved');
 });

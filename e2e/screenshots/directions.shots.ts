@@ -1,6 +1,7 @@
 import { createRoom } from '../../test/fixtures/factories';
-import { clickButton, VARIED_HOME, pauseDuringMeasurement } from './roomFixtures';
+import { pauseDuringMeasurement } from './pauseClock';
 import { test } from './screenshotTest';
+import { VARIED_HOME } from './variedHome';
 
 const emptyRoom = createRoom({ id: 'hall', name: 'Hall', sortOrder: 3 });
 
@@ -12,17 +13,17 @@ test('guided directions', async ({ simulator, capturePhone }) => {
     controls: { peerState: 'out_of_reach' },
   });
   await capturePhone('directions-empty');
-  await clickButton(simulator, 'Close');
+  await simulator.clickButton('Close');
 
-  await clickButton(simulator, 'Set directions for Kitchen');
+  await simulator.clickButton('Set directions for Kitchen');
   await capturePhone('directions-watch-unreachable');
-  for (let skipCount = 0; skipCount < 4; skipCount += 1) await clickButton(simulator, 'Skip');
+  for (let skipCount = 0; skipCount < 4; skipCount += 1) await simulator.clickButton('Skip');
   await capturePhone('directions-all-skipped');
-  await clickButton(simulator, 'Close');
+  await simulator.clickButton('Close');
 
   await simulator.aimAt({ headingDeg: 40 });
   await simulator.setControls({ peerState: 'reachable' });
-  await clickButton(simulator, 'Set directions for Kitchen');
+  await simulator.clickButton('Set directions for Kitchen');
   await phone.getByText('Point at Coffee maker').waitFor();
   await simulator.aimAt({ headingDeg: 105 });
   await phone.getByText('Point at Radio').waitFor();
@@ -34,8 +35,8 @@ test('guided directions', async ({ simulator, capturePhone }) => {
   await phone.getByText('4 directions set').waitFor();
   await capturePhone('directions-overhead-offer');
 
-  await clickButton(simulator, 'Use tilt alone');
+  await simulator.clickButton('Use tilt alone');
   await capturePhone('directions-review');
-  await clickButton(simulator, 'Fit zones');
+  await simulator.clickButton('Fit zones');
   await capturePhone('directions-fitted');
 });

@@ -1,7 +1,7 @@
 import { clearEntityLinks } from '../../src/core/hub/entityLinks';
 import { createHomeWithDevices } from '../../test/fixtures/createHomeWithDevices';
-import { clickButton, VARIED_HOME } from './roomFixtures';
 import { test } from './screenshotTest';
+import { VARIED_HOME } from './variedHome';
 
 test('rooms, deletion and unassigned devices', async ({ simulator, capturePhone }) => {
   const { page, phone } = simulator;
@@ -18,17 +18,17 @@ test('rooms, deletion and unassigned devices', async ({ simulator, capturePhone 
   await phone.getByText('Delete Living room?').waitFor();
   await capturePhone('rooms-delete');
 
-  await clickButton(simulator, 'Delete');
-  await clickButton(simulator, /devices need a room/);
+  await simulator.clickButton('Delete');
+  await simulator.clickButton(/devices need a room/);
   await capturePhone('unassigned');
-  await clickButton(simulator, 'Assign Floor lamp to a room');
+  await simulator.clickButton('Assign Floor lamp to a room');
   await capturePhone('unassigned-choose-room');
 });
 
 test('demo', async ({ simulator, capturePhone }) => {
   await simulator.openApps({ mode: 'demo' });
   await capturePhone('rooms-empty-demo');
-  await clickButton(simulator, 'Load a sample home');
+  await simulator.clickButton('Load a sample home');
   await capturePhone('rooms-demo');
   await simulator.openRoute('/unassigned');
   await capturePhone('unassigned-empty');
@@ -38,7 +38,7 @@ test('devices without any room', async ({ simulator, capturePhone }) => {
   const devices = { 'Floor lamp': { roomId: null }, Radio: { roomId: null } };
   await simulator.openApps({ home: createHomeWithDevices(devices, { rooms: [] }) });
   await capturePhone('rooms-empty');
-  await clickButton(simulator, /devices need a room/);
+  await simulator.clickButton(/devices need a room/);
   await capturePhone('unassigned-no-rooms');
 });
 

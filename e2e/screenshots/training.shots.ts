@@ -65,7 +65,7 @@ test('trained gestures', async ({ simulator, capturePhone }) => {
 });
 
 test('double snap training', async ({ simulator, capturePhone }) => {
-  const toGestures = (gapsMs: number[]) => gapsMs.map((gapMs) => ({ gapMs }));
+  const createGapOptions = (gapsMs: number[]) => gapsMs.map((gapMs) => ({ gapMs }));
   await simulator.openApps({ route: '/train/double_snap' });
   await startRecording(simulator);
   await recordGestures(simulator, 'snap', Array(8).fill({}));
@@ -75,7 +75,7 @@ test('double snap training', async ({ simulator, capturePhone }) => {
   await recordGestures(
     simulator,
     'double_snap',
-    toGestures([290, 310, 300, 305, 295, 315, 285, 300]),
+    createGapOptions([290, 310, 300, 305, 295, 315, 285, 300]),
   );
   await capturePhone('training-low-quality');
 
@@ -83,7 +83,7 @@ test('double snap training', async ({ simulator, capturePhone }) => {
   await recordGestures(
     simulator,
     'double_snap',
-    toGestures([260, 340, 300, 245, 355, 280, 330, 290]),
+    createGapOptions([260, 340, 300, 245, 355, 280, 330, 290]),
   );
   await capturePhone('training-result-double-snap');
 });

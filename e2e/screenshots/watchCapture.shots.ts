@@ -1,17 +1,8 @@
 import { createConfiguredHome } from '../../dev/simulator/configuredHome';
 import type { CaptureRequest } from '../../src/core/link/captureMessages';
 import type { SimulatorDriver } from '../support/simulatorDriver';
+import { pauseAtWatchText } from './pauseClock';
 import { test } from './screenshotTest';
-
-/** Pauses inside the page, because a state that lasts a second can end during a round trip. */
-async function pauseAtWatchText({ page }: SimulatorDriver, text: string) {
-  await page.waitForFunction((expectedText) => {
-    const frame = document.querySelector<HTMLIFrameElement>('iframe[name="watch"]');
-    const hasText = frame?.contentDocument?.body.innerText.includes(expectedText) ?? false;
-    if (hasText) window.simulator.clock.setPaused(true);
-    return hasText;
-  }, text);
-}
 
 /** Repeats request from the phone's messenger, as an open session does. */
 async function startSession({ page }: SimulatorDriver, sessionId: string, request: CaptureRequest) {

@@ -33,6 +33,8 @@ export async function waitForApps(page: Page, timeoutMs = APP_START_TIMEOUT_MS) 
 }
 
 export function createSimulatorDriver(page: Page, hub: FakeHub) {
+  const phone = page.frameLocator('iframe[name="phone"]');
+
   async function setControls(controls: Partial<Controls>) {
     await page.evaluate((patch) => window.simulator.controlStore.setState(patch), controls);
   }
@@ -59,7 +61,7 @@ export function createSimulatorDriver(page: Page, hub: FakeHub) {
   return {
     page,
     hub,
-    phone: page.frameLocator('iframe[name="phone"]'),
+    phone,
     watch: page.frameLocator('iframe[name="watch"]'),
     setControls,
     openRoute,
@@ -98,6 +100,9 @@ export function createSimulatorDriver(page: Page, hub: FakeHub) {
       await page.evaluate((motion) => window.simulator.arm.performNonSnap(motion), options);
       await holdArm(holdMs);
     },
+    /** Clicks the last match, which is in the topmost screen or dialog of the phone. */
+    clickButton: (name: string | RegExp) =>
+      phone.getByRole('button', { name, exact: true }).last().click(),
     /** Stops or resumes both apps' timers and the sensors. */
     setPaused: (isPaused: boolean) =>
       page.evaluate((value) => window.simulator.clock.setPaused(value), isPaused),

@@ -1,7 +1,6 @@
 import { DEFAULT_ZONE } from '../../src/core/model/zone';
 import { createHomeWithDevices } from '../../test/fixtures/createHomeWithDevices';
 import { createPosition, createRoom } from '../../test/fixtures/factories';
-import type { SimulatorDriver } from '../support/simulatorDriver';
 
 const OVERHEAD_ZONE = { isOverhead: true, pitchMinDeg: 55, pitchMaxDeg: 90 };
 
@@ -43,21 +42,3 @@ export const VARIED_HOME = createHomeWithDevices(
     ],
   },
 );
-
-export function clickButton({ phone }: SimulatorDriver, name: string | RegExp) {
-  return phone.getByRole('button', { name, exact: true }).last().click();
-}
-
-/** Pauses the clock inside the watch's second of stillness; the next capture resumes it. */
-export async function pauseDuringMeasurement({ page }: SimulatorDriver) {
-  await page.waitForFunction(() => {
-    const phoneFrame = document.querySelector<HTMLIFrameElement>('iframe[name="phone"]');
-    const isRecording = phoneFrame?.contentDocument?.body.textContent?.includes('Hold still');
-    if (isRecording) {
-      const { clock } = window.simulator;
-      clock.startTimer(() => clock.setPaused(true), 200);
-    }
-    return isRecording;
-  });
-  await page.waitForTimeout(1_000);
-}
