@@ -10,6 +10,56 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: `src/${layer} must not import a higher layer.`,
 }));
 
+const ZOD_ROOT_IMPORT = {
+  name: 'zod',
+  message: 'Import zod/v3. The root entry adds 0.6 MB, with every locale, to each bundle.',
+};
+
+const HERMES_MESSAGE = 'Node and Chromium have this API, but Hermes does not.';
+
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'DurationFormat' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Locale' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'try' },
+  { object: 'RegExp', property: 'escape' },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const HERMES_MISSING_GLOBALS = ['Buffer', 'Iterator', 'crypto', 'document', 'localStorage'].map(
+  (name) => ({ name, message: HERMES_MESSAGE }),
+);
+
+/** Code that works in the simulator and in Jest, and fails on Android. */
+const ANDROID_RESTRICTED_SYNTAX = [
+  {
+    selector:
+      'CallExpression[callee.property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
+      '[callee.object.callee.property.name=/^(entries|keys|values)$/][callee.object.arguments.length=0]',
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.object.name="Animated"] > JSXAttribute[name.name="className"]',
+    message: 'className has no effect beside an animated style. Put it on a child View.',
+  },
+  {
+    selector:
+      'JSXOpeningElement:not(:has(JSXAttribute[name.name="collapsable"])) > JSXAttribute[name.name="aria-live"]',
+    message: 'On Android, aria-live works only on a View with collapsable={false}.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
+    message: 'NativeWind drops a function style on Android. Use an active: class.',
+  },
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'watch/android', 'test-results'] },
   expoConfig,
@@ -41,6 +91,10 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       'no-console': 'error',
+      'no-restricted-globals': ['error', ...HERMES_MISSING_GLOBALS],
+      'no-restricted-imports': ['error', { paths: [ZOD_ROOT_IMPORT] }],
+      'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', ...ANDROID_RESTRICTED_SYNTAX],
       'import/no-restricted-paths': [
         'error',
         {
@@ -59,6 +113,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: [ZOD_ROOT_IMPORT],
           patterns: [
             {
               regex: '^(react|expo|@expo|@shopify|nativewind|zustand)',
