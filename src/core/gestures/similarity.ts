@@ -1,14 +1,17 @@
-import { sum } from 'simple-statistics';
+// Importing simple-statistics would add the whole library to the watch bundle.
+function getSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
 
 /** Returns the length of vector along direction, or 0 when direction has no length. */
 export function getProjection(vector: number[], direction: number[]): number {
   const directionLength = Math.hypot(...direction);
   if (directionLength === 0) return 0;
-  return sum(vector.map((value, index) => value * (direction[index] ?? 0))) / directionLength;
+  return getSum(vector.map((value, index) => value * (direction[index] ?? 0))) / directionLength;
 }
 
 function subtractMean(values: number[]): number[] {
-  const meanValue = sum(values) / values.length;
+  const meanValue = getSum(values) / values.length;
   return values.map((value) => value - meanValue);
 }
 

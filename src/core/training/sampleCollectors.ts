@@ -9,8 +9,7 @@ import {
 import { listSnapFailures, listSpikeFailures } from '../gestures/snapConditions';
 import { MIN_SPIKE_PEAK } from '../gestures/spikeDetector';
 import type { MovementKind } from '../model/trigger';
-import { MAX_VALID_GAP_MS, MIN_VALID_GAP_MS } from './trainDoubleSnap';
-import { WIDEST_PARAMETERS } from './trainingLimits';
+import { WIDEST_PARAMETERS, MAX_VALID_GAP_MS, MIN_VALID_GAP_MS } from './trainingLimits';
 import { isNonSnapPrompt, NON_SNAP_DURATION_MS, type TrainingPrompt } from './trainingPlan';
 import type { TrainingSample } from './trainingSample';
 

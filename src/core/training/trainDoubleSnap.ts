@@ -1,12 +1,10 @@
 import { mean, standardDeviation } from 'simple-statistics';
 
 import { DEFAULT_PARAMETERS } from '../gestures/gestureParameters';
-import { widenPoseLimits } from './trainingLimits';
+import { MAX_VALID_GAP_MS, MIN_VALID_GAP_MS, widenPoseLimits } from './trainingLimits';
 import { MIN_VALID_SAMPLE_COUNT, type TrainingFit } from './trainingResult';
 import type { TrainingSample } from './trainingSample';
 
-export const MIN_VALID_GAP_MS = 80;
-export const MAX_VALID_GAP_MS = 800;
 /** A narrower window is hard to hit in daily use, however regular the training was. */
 const MIN_RELIABLE_WINDOW_MS = 100;
 const NARROW_WINDOW_QUALITY_FACTOR = 0.5;

@@ -4,6 +4,10 @@ import { MIN_SPIKE_PEAK } from '../gestures/spikeDetector';
 import type { PoseMotion } from '../model/gestureProfile';
 import type { GestureKind } from '../model/trigger';
 
+/** The range of gaps that count as a double snap in training. */
+export const MIN_VALID_GAP_MS = 80;
+export const MAX_VALID_GAP_MS = 800;
+
 /** A few samples understate a person's range, so a limit exceeds their maximum by this factor. */
 const WIDENING_FACTOR = 1.5;
 
