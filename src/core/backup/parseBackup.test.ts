@@ -149,6 +149,12 @@ describe('an invalid record', () => {
     });
   });
 
+  it('is one with a number that overflows to Infinity', () => {
+    const text = backupText.replace(/"peakThreshold": ?[\d.]+/, '"peakThreshold": 1e999');
+
+    expect(parseBackup(text)).toMatchObject({ recordError: { field: 'peakThreshold' } });
+  });
+
   it("is the first position above its room's limit", () => {
     const positions = Array.from({ length: MAX_POSITIONS_PER_ROOM + 1 }, () => createPosition());
 
