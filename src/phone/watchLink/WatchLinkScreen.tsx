@@ -10,12 +10,12 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { PendingWipeNotice } from '../common/PendingWipeNotice';
+import { RecordCountGrid } from '../common/RecordCountGrid';
 import { useSyncStore } from '../runtime/PhoneRuntimeContext';
 import { InstallSteps } from './InstallSteps';
 import { LinkIllustration } from './LinkIllustration';
 import { LINK_STATUS_STYLES } from './linkStatus';
 import { useLinkStatus } from './useLinkStatus';
-import { RecordCountGrid } from './RecordCountGrid';
 import { WatchDetails } from './WatchDetails';
 import { WatchNotices } from './WatchNotices';
 
