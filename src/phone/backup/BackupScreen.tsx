@@ -10,6 +10,7 @@ import { countRecords } from '../../core/model/homeQueries';
 import { RecordCountGrid } from '../common/RecordCountGrid';
 import { resetToRooms } from '../common/resetToRooms';
 import { useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
+import { BackupActionCard } from './BackupActionCard';
 import { RestoreFailureNotice } from './RestoreFailureNotice';
 import { RestoreSheet } from './RestoreSheet';
 import { shareBackup } from './shareBackup';

@@ -41,6 +41,7 @@ function PointNowContent({
   onCaptured,
   onClose,
 }: PointNowSheetProps): ReactElement {
+  const { t } = useTranslation();
   const playHaptic = useHaptics();
   const [liveDirection, setLiveDirection] = useState<Direction | null>(null);
   const { status, restart } = useDirectionCapture(request, {
