@@ -6,6 +6,8 @@ import { withUncachedBundle } from '../plugins/withUncachedBundle';
 import { withWearOs } from '../plugins/withWearOs';
 
 const config = createAppConfig('watch', {
+  // NativeWind warns when this is absent.
+  userInterfaceStyle: 'dark',
   // API level 30 is Wear OS 3.
   plugins: [['expo-build-properties', { android: { minSdkVersion: 30 } }]],
 });
