@@ -3,7 +3,6 @@ import { z } from 'zod/v3';
 import type { HubClient, ServiceCall } from '../../src/core/hub/hubClient';
 import type { HubEntity } from '../../src/core/hub/hubEntity';
 import type { InMemoryHub } from '../../src/core/hub/inMemoryHub';
-import type { WireEntity } from '../../src/core/hub/parseEntities';
 import { createErrorReply, createJsonReply, type HttpReply, type HttpRequest } from './httpReply';
 
 const SERVICE_PATH_PATTERN = /^\/api\/services\/([^/]+)\/([^/]+)$/;
@@ -11,7 +10,7 @@ const STATE_PATH_PATTERN = /^\/api\/states\/([^/]+)$/;
 
 const serviceBodySchema = z.object({ entity_id: z.string() }).passthrough();
 
-export function formatWireEntity({ entityId, name, state, attributes }: HubEntity): WireEntity {
+export function formatWireEntity({ entityId, name, state, attributes }: HubEntity): object {
   return { entity_id: entityId, state, attributes: { ...attributes, friendly_name: name } };
 }
 

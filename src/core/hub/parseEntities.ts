@@ -1,22 +1,9 @@
-import { z } from 'zod/v3';
-
-import { entityIdSchema } from '../model/fields';
+import { ENTITY_ID_PATTERN } from '../model/fields';
 import { MAX_ENTITY_COUNT } from '../model/limits';
 import { normalizeName } from '../text/names';
 import { isJsonObject } from '../text/parseJson';
 import type { HubResult } from './hubClient';
 import type { HubEntity } from './hubEntity';
-
-// z.record would copy every attribute, which doubles the cost of listing a large hub.
-const attributesSchema = z.custom<Record<string, unknown>>(isJsonObject);
-
-const wireEntitySchema = z.object({
-  entity_id: entityIdSchema,
-  state: z.string(),
-  attributes: attributesSchema.nullish(),
-});
-
-export type WireEntity = z.infer<typeof wireEntitySchema>;
 
 /** Returns "Floor lamp" for `light.floor_lamp`. */
 function deriveName(entityId: string): string {
@@ -35,27 +22,21 @@ function parseFriendlyName(value: unknown): string {
 
 /** Returns null when value is not a Home Assistant state object. */
 export function parseEntity(value: unknown): HubEntity | null {
-  const { data: wireEntity } = wireEntitySchema.safeParse(value);
-  if (!wireEntity) return null;
+  // A zod schema would take several times as long to list a large hub.
+  if (!isJsonObject(value)) return null;
+  const { entity_id: entityId, state } = value;
+  const attributes = value.attributes ?? {};
+  if (typeof entityId !== 'string' || !ENTITY_ID_PATTERN.test(entityId)) return null;
+  if (typeof state !== 'string' || !isJsonObject(attributes)) return null;
 
-  const attributes = wireEntity.attributes ?? {};
-  return {
-    entityId: wireEntity.entity_id,
-    name: parseFriendlyName(attributes.friendly_name) || deriveName(wireEntity.entity_id),
-    state: wireEntity.state,
-    attributes,
-  };
+  const name = parseFriendlyName(attributes.friendly_name) || deriveName(entityId);
+  return { entityId, name, state, attributes };
 }
 
-/** Skips malformed items. An entity that appears more than once keeps its last state. */
+/** Skips malformed items. A service response can list several states of one entity. */
 export function parseEntityList(value: unknown): HubResult<{ entities: HubEntity[] }> {
   if (!Array.isArray(value)) return { ok: false, errorCode: 'unexpected_response' };
   if (value.length > MAX_ENTITY_COUNT) return { ok: false, errorCode: 'too_many_entities' };
 
-  const entitiesById = new Map<string, HubEntity>();
-  for (const item of value) {
-    const entity = parseEntity(item);
-    if (entity) entitiesById.set(entity.entityId, entity);
-  }
-  return { ok: true, entities: [...entitiesById.values()] };
+  return { ok: true, entities: value.map(parseEntity).filter((entity) => entity !== null) };
 }

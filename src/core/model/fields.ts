@@ -18,7 +18,9 @@ export const headingDegSchema = z.number().min(0).max(MAX_BEARING_DEG);
 export const pitchDegSchema = z.number().min(-MAX_PITCH_DEG).max(MAX_PITCH_DEG);
 
 /** `<domain>.<object_id>`. The pattern excludes `all` and lists, which address many entities. */
-export const entityIdSchema = z.string().regex(/^[a-z0-9_]+\.[a-z0-9_]+$/);
+export const ENTITY_ID_PATTERN = /^[a-z0-9_]+\.[a-z0-9_]+$/;
+
+export const entityIdSchema = z.string().regex(ENTITY_ID_PATTERN);
 
 /** Supplies the ID and the timestamp of a new record. */
 export interface RecordContext {
