@@ -7,6 +7,7 @@ import {
   createPosition,
   createRoom,
 } from '../../../test/fixtures/factories';
+import { findRecordError } from '../backup/findRecordError';
 import { homeSchema, type Home } from '../model/home';
 import { applyGuidedDirection } from './guidedDirections';
 import { deleteDevice, moveDevice } from './deviceEdits';
@@ -51,20 +52,6 @@ const editedHomeArbitrary = fc
   .array(editArbitrary)
   .map((edits) => edits.reduce((home, applyEdit) => applyEdit(home), initialHome));
 
-function listDanglingRecords(home: Home): object[] {
-  const roomIds = new Set(home.rooms.map((room) => room.id));
-  const roomIdsByDeviceId = new Map(home.devices.map((device) => [device.id, device.roomId]));
-  return [
-    ...home.devices.filter(({ roomId }) => roomId !== null && !roomIds.has(roomId)),
-    ...home.mappings.filter(({ deviceId }) => !roomIdsByDeviceId.has(deviceId)),
-    ...home.positions.filter(
-      ({ roomId, zonesByDeviceId }) =>
-        !roomIds.has(roomId) ||
-        Object.keys(zonesByDeviceId).some((id) => roomIdsByDeviceId.get(id) !== roomId),
-    ),
-  ];
-}
-
 describe('any sequence of edits', () => {
   it('leaves a home that homeSchema accepts', () => {
     fc.assert(
@@ -76,7 +63,7 @@ describe('any sequence of edits', () => {
   it('leaves no record that refers to a deleted or moved one', () => {
     fc.assert(
       fc.property(editedHomeArbitrary, (home) => {
-        expect(listDanglingRecords(home)).toEqual([]);
+        expect(findRecordError(home)).toBeNull();
       }),
       { numRuns: 500 },
     );
