@@ -44,7 +44,7 @@ function PointNowContent({
   const { t } = useTranslation();
   const playHaptic = useHaptics();
   const [liveDirection, setLiveDirection] = useState<Direction | null>(null);
-  const { status, restart } = useDirectionCapture(request, {
+  const { status, restartSession } = useDirectionCapture(request, {
     onDirection(direction) {
       setLiveDirection(direction);
       onDirection?.(direction);
@@ -66,7 +66,9 @@ function PointNowContent({
       title={t(`capture.status.${status}.title`)}
       message={t(`capture.status.${status}.message`)}
       action={
-        isCaptureFailure(status) ? { label: t('common.tryAgain'), onPress: restart } : undefined
+        isCaptureFailure(status)
+          ? { label: t('common.tryAgain'), onPress: restartSession }
+          : undefined
       }
     />
   );

@@ -16,7 +16,7 @@ import { usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
 
 export interface CaptureSession extends CaptureClientState {
   /** Starts a new session with the same request. */
-  restart: () => void;
+  restartSession: () => void;
   endSession: (verdict: CaptureVerdict) => void;
   fetchRecording: () => Promise<RecordingResult>;
 }
@@ -61,7 +61,7 @@ export function useCaptureSession(
 
   return {
     ...state,
-    restart: () => setRestartCount((count) => count + 1),
+    restartSession: () => setRestartCount((count) => count + 1),
     endSession: (verdict) => clientRef.current?.endSession(verdict),
     fetchRecording: async () =>
       clientRef.current?.fetchRecording() ?? { ok: false, errorCode: 'unreachable' },

@@ -15,12 +15,15 @@ export interface DirectionCaptureCallbacks {
 export function useDirectionCapture(
   request: DirectionCaptureRequest | null,
   { onDirection, onCaptured }: DirectionCaptureCallbacks,
-): Pick<CaptureSession, 'status' | 'restart'> {
-  const { status, restart } = useCaptureSession(request && { ...request, mode: 'direction' }, {
-    onDirection,
-    onEvent(event) {
-      if (event.type === 'direction') onCaptured(event.direction);
+): Pick<CaptureSession, 'status' | 'restartSession'> {
+  const { status, restartSession } = useCaptureSession(
+    request && { ...request, mode: 'direction' },
+    {
+      onDirection,
+      onEvent(event) {
+        if (event.type === 'direction') onCaptured(event.direction);
+      },
     },
-  });
-  return { status, restart };
+  );
+  return { status, restartSession };
 }

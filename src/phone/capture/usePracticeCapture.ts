@@ -11,10 +11,8 @@ export interface PracticeCapture extends Omit<CaptureSession, 'events' | 'endSes
 export function usePracticeCapture(listener: {
   onDirection?: (direction: Direction) => void;
 }): PracticeCapture {
-  const { status, events, location, sampleRateHz, restart, fetchRecording } = useCaptureSession(
-    { mode: 'practice' },
-    listener,
-  );
+  const { status, events, location, sampleRateHz, restartSession, fetchRecording } =
+    useCaptureSession({ mode: 'practice' }, listener);
   const attempts = events.flatMap((event) => (event.type === 'attempt' ? [event.attempt] : []));
-  return { status, attempts, location, sampleRateHz, restart, fetchRecording };
+  return { status, attempts, location, sampleRateHz, restartSession, fetchRecording };
 }

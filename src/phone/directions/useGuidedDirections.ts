@@ -55,7 +55,7 @@ export function useGuidedDirections(draft: HomeDraft, location: RoomLocation): G
     advanceStep();
   }
 
-  const { status, restart } = useDirectionCapture(
+  const { status, restartSession } = useDirectionCapture(
     currentDevice ? { ...location, label: currentDevice.name, step } : null,
     { onDirection: ({ headingDeg }) => liveHeadingDeg.set(headingDeg), onCaptured: handleCaptured },
   );
@@ -68,7 +68,7 @@ export function useGuidedDirections(draft: HomeDraft, location: RoomLocation): G
     directionsByDeviceId,
     captureStatus: status,
     liveHeadingDeg,
-    restartCapture: restart,
+    restartCapture: restartSession,
     skipDevice: advanceStep,
     redoDevice: setRepeatedDevice,
   };

@@ -27,7 +27,7 @@ export function PracticeScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const home = useHomeStore((state) => state.home);
   const liveHeadingDeg = useSharedValue<number | null>(null);
-  const { status, attempts, location, restart, fetchRecording } = usePracticeCapture({
+  const { status, attempts, location, restartSession, fetchRecording } = usePracticeCapture({
     onDirection: ({ headingDeg }) => liveHeadingDeg.set(headingDeg),
   });
   const devices = location?.roomId
@@ -47,7 +47,7 @@ export function PracticeScreen(): ReactElement {
       subtitle={t('practice.subtitle')}
       footer={hasRecording ? <ShareRecordingButton fetchRecording={fetchRecording} /> : undefined}
     >
-      {status !== 'recording' && <CaptureStatus status={status} onRetry={restart} />}
+      {status !== 'recording' && <CaptureStatus status={status} onRetry={restartSession} />}
       <Card className="gap-2">
         <Compass
           devices={devices}

@@ -18,7 +18,7 @@ import { PointingArm } from './PointingArm';
 
 const LOOP_DURATION_MS = 2_200;
 
-/** The gesture's intensity, from 0 to 1, at shares of the loop's duration. */
+/** The gesture's intensity, from 0 to 1, at fractions of the loop's duration. */
 const SNAP_KEYFRAMES = { times: [0.4, 0.43, 0.55], intensities: [0, 1, 0] };
 const DOUBLE_SNAP_KEYFRAMES = {
   times: [0.4, 0.43, 0.54, 0.57, 0.69],

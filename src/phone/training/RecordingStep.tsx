@@ -26,7 +26,7 @@ interface RecordingStepProps {
 export function RecordingStep({ kind, capture }: RecordingStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { status, samples, sampleRateHz, restart } = capture;
+  const { status, samples, sampleRateHz, restartSession } = capture;
   const groups = useBarGroups(kind, samples);
   const prompts = listTrainingPrompts(kind);
   const prompt = prompts[samples.length] ?? kind;
@@ -47,7 +47,7 @@ export function RecordingStep({ kind, capture }: RecordingStepProps): ReactEleme
         />
       }
     >
-      {status !== 'recording' && <CaptureStatus status={status} onRetry={restart} />}
+      {status !== 'recording' && <CaptureStatus status={status} onRetry={restartSession} />}
       <Card className="gap-4">
         <View
           accessible

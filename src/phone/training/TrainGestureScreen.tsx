@@ -31,9 +31,9 @@ function TrainingOutcome({ kind, capture }: TrainingOutcomeProps): ReactElement 
   const { services } = usePhoneRuntime();
   const [result] = useState(() => trainProfile(kind, capture.samples, services));
 
-  const reportVerdict = useEffectEvent(() => capture.finish(result.ok ? 'done' : 'try_again'));
+  const reportVerdict = useEffectEvent(() => capture.endSession(result.ok ? 'done' : 'try_again'));
   useEffect(() => reportVerdict(), []);
 
-  if (!result.ok) return <RetryStep kind={kind} onRestart={capture.restart} />;
-  return <ResultStep result={result} onRestart={capture.restart} />;
+  if (!result.ok) return <RetryStep kind={kind} onRestart={capture.restartSession} />;
+  return <ResultStep result={result} onRestart={capture.restartSession} />;
 }
