@@ -7,6 +7,10 @@ import { IconButton } from './IconButton';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
+
+/** Keeps most titles on one line in a short window. */
+const COMPACT_TITLE_STYLE = { fontSize: 27, lineHeight: 33 };
 
 interface SetupScreenProps {
   /** Starts at 1. */
@@ -35,6 +39,7 @@ export function SetupScreen({
   children,
 }: SetupScreenProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScreenFrame footer={footer}>
       <View className="h-14 flex-row items-center pl-1 pr-4">
@@ -57,7 +62,7 @@ export function SetupScreen({
           <Text variant="overline" font="mono" tone="primary">
             {`${t('common.stepProgress', { stepNumber, stepCount })} · ${stepLabel}`}
           </Text>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant="display" style={isShortWindow && COMPACT_TITLE_STYLE}>
             {title}
           </Text>
           {description ? <Text tone="muted">{description}</Text> : null}
