@@ -22,6 +22,7 @@ jest.mock('../modules/watch-link', () => {
 
 const snapshotMessage: LinkMessage = {
   type: 'snapshot',
+  isHomeSaved: true,
   version: { revision: 7, checksum: 'checksum' },
   snapshot: {
     home: createHome(),
