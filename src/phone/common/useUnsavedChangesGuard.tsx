@@ -25,6 +25,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   });
 
   function leaveScreen(navigate = navigateBack): void {
+    // The screen stays mounted while it closes, so a double tap on Save would also pop its parent.
+    if (isLeavingRef.current) return;
     isLeavingRef.current = true;
     navigate();
   }

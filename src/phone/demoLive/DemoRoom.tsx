@@ -77,7 +77,7 @@ export function DemoRoom({
             device={device}
             isEngaged={device.id === engagedDeviceId}
             onPress={() =>
-              hasDirection(device) ? aimAtDevice(device) : router.push(`/devices/${device.id}`)
+              hasDirection(device) ? aimAtDevice(device) : router.navigate(`/devices/${device.id}`)
             }
           />
         ))}

@@ -25,7 +25,7 @@ export function EntityLoadError({
 
   function openHubConnection(): void {
     onNavigate?.();
-    router.push('/hub');
+    router.navigate('/hub');
   }
 
   if (!baseUrl || errorCode === 'no_hub' || errorCode === 'unauthorized') {

@@ -9,7 +9,7 @@ import type { HomeDraft, HomeEdit } from './useHomeDraft';
 interface DraftNavigation {
   /** The screen must render these. */
   dialogs: ReactElement;
-  /** Pushes href, after an offer to save, because the next screen reads the saved home. */
+  /** Opens href, after an offer to save, because the next screen reads the saved home. */
   openScreen: (href: Href) => void;
   saveAndLeave: () => void;
   deleteAndLeave: (deletion: HomeEdit) => void;
@@ -22,13 +22,13 @@ export function useDraftNavigation(draft: HomeDraft, saveChanges: () => boolean)
   const [pendingHref, setPendingHref] = useState<Href | null>(null);
 
   function openScreen(href: Href): void {
-    if (draft.isSaved) router.push(href);
+    if (draft.isSaved) router.navigate(href);
     else setPendingHref(href);
   }
 
   function saveAndContinue(): void {
     setPendingHref(null);
-    if (pendingHref !== null && saveChanges()) router.push(pendingHref);
+    if (pendingHref !== null && saveChanges()) router.navigate(pendingHref);
   }
 
   function saveAndLeave(): void {

@@ -37,7 +37,7 @@ export function HubNotices(): ReactElement | null {
         icon={needsToken ? 'key-outline' : 'server-outline'}
         title={t(`hub.${problem}.title`)}
         message={t(`hub.${problem}.message`)}
-        action={{ label: t(`hub.${problem}.action`), onPress: () => router.push('/hub') }}
+        action={{ label: t(`hub.${problem}.action`), onPress: () => router.navigate('/hub') }}
       />
     );
   }
@@ -49,7 +49,7 @@ export function HubNotices(): ReactElement | null {
       icon="unlink-outline"
       title={t('hub.relink.pending', { count: unlinkedCount })}
       message={t('hub.relink.explanation')}
-      action={{ label: t('hub.relink.title'), onPress: () => router.push('/relink') }}
+      action={{ label: t('hub.relink.title'), onPress: () => router.navigate('/relink') }}
     />
   );
 }

@@ -16,10 +16,10 @@ export function EntityNotice({ deviceId, problem }: EntityNoticeProps): ReactEle
   const loadEntities = useEntityStore((state) => state.loadEntities);
   const handlersByProblem: Record<EntityProblem, () => void> = {
     unlinked: () => router.dismissTo(`/devices/${deviceId}`),
-    missing: () => router.push('/relink'),
+    missing: () => router.navigate('/relink'),
     unreachable: () => void loadEntities(),
-    unauthorized: () => router.push('/hub'),
-    noHub: () => router.push('/hub'),
+    unauthorized: () => router.navigate('/hub'),
+    noHub: () => router.navigate('/hub'),
   };
 
   return (

@@ -64,7 +64,7 @@ export function RelinkEditor({ proposals }: { proposals: RelinkProposal[] }): Re
         <IconButton
           icon="download-outline"
           label={t('deviceImport.title')}
-          onPress={() => router.push('/import')}
+          onPress={() => router.navigate('/import')}
         />
       }
       footer={footer}

@@ -41,7 +41,7 @@ export function RelinkScreen(): ReactElement {
           action={{ label: t('common.done'), onPress: resetToRooms }}
           secondaryAction={{
             label: t('deviceImport.title'),
-            onPress: () => router.push('/import'),
+            onPress: () => router.navigate('/import'),
           }}
         />
       )}

@@ -38,7 +38,7 @@ export function RoomCard({ room, devices, onDelete }: RoomCardProps): ReactEleme
           aria-label={`${room.name}, ${deviceCountText}`}
           accessibilityActions={[{ name: 'delete', label: t('rooms.delete.label') }]}
           onAccessibilityAction={onDelete}
-          onPress={() => router.push(`/rooms/${room.id}`)}
+          onPress={() => router.navigate(`/rooms/${room.id}`)}
           className="flex-row items-center gap-3.5 p-3.5 active:opacity-pressed"
         >
           <CompassPreview devices={devices} />
@@ -64,7 +64,7 @@ export function RoomCard({ room, devices, onDelete }: RoomCardProps): ReactEleme
               aria-label={t('directions.startForRoom', { name: room.name })}
               variant="tonal"
               size="small"
-              onPress={() => router.push(`/rooms/${room.id}/directions`)}
+              onPress={() => router.navigate(`/rooms/${room.id}/directions`)}
             />
           </View>
         )}

@@ -21,7 +21,7 @@ import { RoomCard } from './RoomCard';
 import { UnassignedSection } from './UnassignedSection';
 
 function openNewRoom(): void {
-  router.push('/rooms/new');
+  router.navigate('/rooms/new');
 }
 
 export function RoomsScreen(): ReactElement {
@@ -58,7 +58,7 @@ function RoomList(): ReactElement {
                 icon="play-outline"
                 title={t('rooms.demoLive.title')}
                 caption={t('rooms.demoLive.caption')}
-                onPress={() => router.push('/demo/live')}
+                onPress={() => router.navigate('/demo/live')}
               />
             )}
           </>
@@ -123,7 +123,7 @@ function HeaderActions(): ReactElement {
       <IconButton
         icon="download-outline"
         label={t('rooms.importDevices')}
-        onPress={() => router.push('/import')}
+        onPress={() => router.navigate('/import')}
       />
       {hasRooms && <IconButton icon="add" label={t('rooms.addRoom')} onPress={openNewRoom} />}
     </>

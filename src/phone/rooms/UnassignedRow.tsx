@@ -21,7 +21,7 @@ export function UnassignedRow({ device, onAssign }: UnassignedRowProps): ReactEl
       <Pressable
         role="button"
         aria-label={device.name}
-        onPress={() => router.push(`/devices/${device.id}`)}
+        onPress={() => router.navigate(`/devices/${device.id}`)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 pr-2 active:opacity-pressed"
       >
         <RowContent

@@ -80,7 +80,7 @@ function AddRoomNotice(): ReactElement {
     <View className="pb-2">
       <Notice
         message={t('rooms.unassigned.needsRoom')}
-        action={{ label: t('rooms.addRoom'), onPress: () => router.push('/rooms/new') }}
+        action={{ label: t('rooms.addRoom'), onPress: () => router.navigate('/rooms/new') }}
       />
     </View>
   );

@@ -24,7 +24,7 @@ export function UnassignedSection(): ReactElement | null {
         icon="cube-outline"
         title={t('rooms.unassigned.summary', { count: devices.length })}
         caption={`${names.join(', ')}${devices.length > MAX_NAME_COUNT ? '…' : ''}`}
-        onPress={() => router.push('/unassigned')}
+        onPress={() => router.navigate('/unassigned')}
       />
     </View>
   );

@@ -19,13 +19,13 @@ export function ConnectionSection(): ReactElement {
         caption={hubAddress ?? t('settings.hub.connectCaption')}
         captionFont={connection ? 'mono' : 'regular'}
         titleBadge={connection && <HubStatusBadge connection={connection} />}
-        onPress={() => router.push('/hub')}
+        onPress={() => router.navigate('/hub')}
       />
       <NavigationRow
         icon="watch-outline"
         title={t('settings.watchLink.title')}
         caption={t('settings.watchLink.caption')}
-        onPress={() => router.push('/watch-link')}
+        onPress={() => router.navigate('/watch-link')}
       />
     </>
   );

@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
         icon="archive-outline"
         title={t('settings.backup.title')}
         caption={t('settings.backup.caption')}
-        onPress={() => router.push('/backup')}
+        onPress={() => router.navigate('/backup')}
       />
       {hasHub && (
         <WipeRow translationKey="disconnectHub" icon="unlink-outline" onWipe={disconnectHub} />
@@ -44,7 +44,7 @@ export function SettingsScreen(): ReactElement {
         icon="information-circle-outline"
         title={t('settings.about.title')}
         caption={t('settings.about.version', { version: services.appVersion })}
-        onPress={() => router.push('/about')}
+        onPress={() => router.navigate('/about')}
       />
     </LargeTitleScreen>
   );

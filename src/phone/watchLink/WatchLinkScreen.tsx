@@ -30,7 +30,11 @@ export function WatchLinkScreen(): ReactElement {
     if (needsInstall) return undefined;
     if (status === 'needs_hub') {
       return (
-        <Button label={t('hub.noHub.action')} size="large" onPress={() => router.push('/hub')} />
+        <Button
+          label={t('hub.noHub.action')}
+          size="large"
+          onPress={() => router.navigate('/hub')}
+        />
       );
     }
     return (

@@ -29,7 +29,7 @@ export function WelcomeScreen(): ReactElement {
           variant="text"
           size="small"
           label={t('welcome.restore')}
-          onPress={() => router.push('/backup')}
+          onPress={() => router.navigate('/backup')}
           className="z-10 mr-2.5 self-end"
         />
         <WelcomeIllustration />
@@ -41,7 +41,11 @@ export function WelcomeScreen(): ReactElement {
             {t('welcome.tagline')}
           </Text>
           <PendingWipeNotice />
-          <Button size="large" label={t('welcome.connect')} onPress={() => router.push('/hub')} />
+          <Button
+            size="large"
+            label={t('welcome.connect')}
+            onPress={() => router.navigate('/hub')}
+          />
           <Button
             size="large"
             variant="secondary"
