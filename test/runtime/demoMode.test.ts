@@ -120,3 +120,24 @@ describe('leaving demo mode', () => {
     expect(apps.phone.runtime.settingsStore.getState().settings.demoMode).toBe(true);
   });
 });
+
+describe('entering demo mode again', () => {
+  it.each([
+    { origin: 'the hub', lastHubEntityId: LAMP.entityId },
+    { origin: 'the demo', lastHubEntityId: null },
+  ])('relinks a device from $origin', ({ lastHubEntityId }) => {
+    const { homeStore, leaveDemoMode, enterDemoMode } = apps.phone.runtime;
+    homeStore.getState().updateHome((home) => ({
+      ...home,
+      devices: home.devices.map((device) => ({ ...device, lastHubEntityId })),
+    }));
+    leaveDemoMode();
+
+    enterDemoMode();
+
+    expect(apps.getPhoneHome().devices[0]).toMatchObject({
+      entityId: LAMP.entityId,
+      lastHubEntityId,
+    });
+  });
+});

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '../text/normalizeSearchText';
 import type { HubArea, HubEntity } from './hubEntity';
 
 /** Domains that report a value or serve the hub itself, with nothing for a gesture to control. */
-const READ_ONLY_DOMAINS = new Set([
+export const READ_ONLY_DOMAINS = new Set([
   'ai_task',
   'air_quality',
   'binary_sensor',

@@ -67,4 +67,13 @@ describe('listRelinkProposals', () => {
 
     expect(proposals).toMatchObject([{ entity: fanEntity }]);
   });
+
+  it('proposes a lock, not its sensor, for a demo device without mappings', () => {
+    const name = 'Back door';
+    const door = createDevice({ name, domain: 'other', entityId: null, lastHubEntityId: null });
+    const lock = createEntity({ name, entityId: 'lock.back_door' });
+    const sensor = createEntity({ name, entityId: 'binary_sensor.back_door' });
+
+    expect(listProposals([door], [lock, sensor])).toMatchObject([{ entity: lock }]);
+  });
 });

@@ -1,7 +1,8 @@
-import { getEntityDomain, type Device } from '../model/device';
+import { getDeviceDomain, getEntityDomain, type Device } from '../model/device';
 import type { Home } from '../model/home';
 import { normalizeSearchText } from '../text/normalizeSearchText';
 import { truncateName } from '../text/truncateName';
+import { READ_ONLY_DOMAINS } from './entityIndex';
 import { findRequiredEntityDomain } from './entityLinks';
 import type { HubEntity } from './hubEntity';
 
@@ -11,8 +12,17 @@ export interface RelinkProposal {
   entity: HubEntity | null;
 }
 
-function getNameKey(entityDomain: string, name: string): string {
-  return `${entityDomain} ${normalizeSearchText(truncateName(name))}`;
+function getNameKey(domain: string, name: string): string {
+  return `${domain} ${normalizeSearchText(truncateName(name))}`;
+}
+
+/** A controllable entity also matches a device of which only the device domain is known. */
+function listNameKeys({ entityId, name }: HubEntity): string[] {
+  const entityDomain = getEntityDomain(entityId);
+  const matchesOther =
+    getDeviceDomain(entityId) === 'other' && !READ_ONLY_DOMAINS.has(entityDomain);
+  const domains = matchesOther ? [entityDomain, 'other'] : [entityDomain];
+  return domains.map((domain) => getNameKey(domain, name));
 }
 
 /** Indexes the entities that have one of nameKeys. A key that several share maps to null. */
@@ -22,8 +32,7 @@ function indexByUniqueName(
 ): Map<string, HubEntity | null> {
   const entitiesByName = new Map<string, HubEntity | null>();
   for (const entity of entities) {
-    const nameKey = getNameKey(getEntityDomain(entity.entityId), entity.name);
-    if (nameKeys.has(nameKey)) {
+    for (const nameKey of listNameKeys(entity).filter((key) => nameKeys.has(key))) {
       entitiesByName.set(nameKey, entitiesByName.has(nameKey) ? null : entity);
     }
   }
@@ -45,7 +54,7 @@ export function listRelinkProposals(home: Home, entities: HubEntity[]): RelinkPr
   const unlinkedDevices = home.devices.filter((device) => !entitiesById.has(device.entityId));
 
   const getDeviceNameKey = (device: Device): string =>
-    getNameKey(findRequiredEntityDomain(home, device) ?? '', device.name);
+    getNameKey(findRequiredEntityDomain(home, device) ?? device.domain, device.name);
   const entitiesByName = indexByUniqueName(
     entities.filter(({ entityId }) => !linkedIds.has(entityId) && !lastHubEntityIds.has(entityId)),
     new Set(unlinkedDevices.map(getDeviceNameKey)),
