@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
-import { createHome, createRoom } from '../../../test/fixtures/factories';
+import { createDevice, createHome, createRoom } from '../../../test/fixtures/factories';
 import { failStorageWrites } from '../../../test/harness/failStorageWrites';
 import { pressButton, pressControl } from '../../../test/harness/phoneInteractions';
 import { renderPhone, type RenderOptions } from '../../../test/harness/renderApps';
@@ -99,6 +99,16 @@ describe('demo mode', () => {
     await pressButton(apps, buttonName);
 
     expect(apps.getSettings().demoMode).toBe(expected);
+  });
+
+  it('opens Relink when it ends on a phone with a hub and devices', async () => {
+    const apps = await renderSettings({ home: createHome({ devices: [createDevice()] }) });
+    await act(async () => apps.phoneRuntime.enterDemoMode());
+    await pressControl(apps, 'switch', 'Demo mode');
+
+    await pressButton(apps, 'Leave demo');
+
+    expect(screen.getByRole('button', { name: 'Relink 1 device' })).toBeOnTheScreen();
   });
 });
 
