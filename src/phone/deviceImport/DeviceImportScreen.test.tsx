@@ -201,3 +201,14 @@ it('makes no request while importing a demo device', async () => {
 
   expect(apps.hub.requests).toEqual([]);
 });
+
+describe('the set-up step', () => {
+  it('ends without an import for a home that already has devices', async () => {
+    const home = createHome({ devices: [createDevice()] });
+    const apps = await renderImport({ home, route: '/import?setup=true' });
+
+    await pressButton(apps, 'Done');
+
+    expect(screen.getByRole('tab', { name: 'Rooms' })).toBeSelected();
+  });
+});

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { EditorScreen } from '../../components/EditorScreen';
 import { IconButton } from '../../components/IconButton';
 import { navigateBack } from '../../components/navigateBack';
@@ -36,6 +37,8 @@ export function DeviceImportScreen({ roomId, isSetupStep }: DeviceImportScreenPr
   const room = home.rooms.find(({ id }) => id === roomId);
   const importedIds = getImportedEntityIds(home);
   const hasList = index.length > 0 && !errorCode;
+  // A restored or reconnected home can finish the set-up without another device.
+  const canSkipImport = isSetupStep && home.devices.length > 0 && selectedIds.size === 0;
   const stepProgress = t('common.stepProgress', { stepNumber: 2, stepCount: 2 });
   const description = room
     ? t('deviceImport.roomSubtitle', { roomName: room.name })
@@ -65,12 +68,16 @@ export function DeviceImportScreen({ roomId, isSetupStep }: DeviceImportScreenPr
         )
       }
       footer={
-        hasList && (
-          <ImportFooter
-            selectedItems={index.filter(({ entity }) => selectedIds.has(entity.entityId))}
-            roomId={room?.id ?? null}
-            onImported={() => leaveScreen(room ? navigateBack : resetToRooms)}
-          />
+        canSkipImport ? (
+          <Button size="large" label={t('common.done')} onPress={resetToRooms} />
+        ) : (
+          hasList && (
+            <ImportFooter
+              selectedItems={index.filter(({ entity }) => selectedIds.has(entity.entityId))}
+              roomId={room?.id ?? null}
+              onImported={() => leaveScreen(room ? navigateBack : resetToRooms)}
+            />
+          )
         )
       }
     >
