@@ -1,4 +1,5 @@
 import { getDisplayedDeviceId, type ActionStatus, type LiveState } from '../../core/live/liveState';
+import type { ActionMapping } from '../../core/model/actionMapping';
 import type { Device } from '../../core/model/device';
 import type { GestureProfile } from '../../core/model/gestureProfile';
 import { isSuccessfulOutcome } from '../../core/model/actionOutcome';
@@ -20,6 +21,7 @@ export interface LiveView {
 
 export interface LiveScene {
   devices: Device[];
+  mappings: ActionMapping[];
   profiles: GestureProfile[];
   sensorAvailability: SensorAvailability;
   /** The hub has rejected the token, so every action fails until the user checks it. */

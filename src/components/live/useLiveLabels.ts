@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ActionStatus } from '../../core/live/liveState';
 import type { ActionOutcome } from '../../core/model/actionOutcome';
+import { hasMapping } from '../../core/model/homeQueries';
 import { hasDirection } from '../../core/model/zone';
 import { useActionText } from '../../i18n/useActionText';
 import type { Tone } from '../../theme/tokens';
@@ -24,7 +25,7 @@ const OUTCOME_STYLES: Record<ActionOutcome['result'], Omit<StatusLine, 'text'>> 
 /** Returns the two lines in the middle of the Live face. */
 export function useLiveLabels(
   { device, actionStatus }: LiveView,
-  { devices, sensorAvailability, needsToken }: LiveScene,
+  { devices, mappings, sensorAvailability, needsToken }: LiveScene,
 ): { title: string; status: StatusLine } {
   const { t } = useTranslation();
   const { formatActionMessage } = useActionText();
@@ -51,6 +52,9 @@ export function useLiveLabels(
     return { text: formatActionMessage({ code: 'check_token' }), tone: 'error', icon: 'key' };
   }
 
+  if (device && !hasMapping(mappings, device.id)) {
+    return { title: device.name, status: getStatusLine(t('live.noActionsHint')) };
+  }
   if (device) {
     const hint = t(sensorAvailability === 'none' ? 'live.tapOnly' : 'live.engagedHint');
     return { title: device.name, status: getStatusLine(hint) };

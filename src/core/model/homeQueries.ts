@@ -30,6 +30,10 @@ export function findMapping(
   );
 }
 
+export function hasMapping(mappings: ActionMapping[], deviceId: string): boolean {
+  return mappings.some((mapping) => mapping.deviceId === deviceId);
+}
+
 export interface RecordCounts {
   roomCount: number;
   deviceCount: number;

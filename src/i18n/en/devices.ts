@@ -8,6 +8,7 @@ export const devices = {
     disabled: 'Disabled',
     overhead: 'Overhead',
     noEntity: 'No entity',
+    noActions: 'No actions',
     overlap: 'Overlaps {{name}} by {{overlap}}',
     tiltOverlap: 'Overlaps {{name}} in tilt',
     zone: '{{bearing}} · {{width}} wide',

@@ -3,6 +3,7 @@ export const live = {
   pointHint: 'Point at a device',
   chooseHint: 'Choose a device',
   engagedHint: 'Snap or tap',
+  noActionsHint: 'No actions yet',
   tapOnly: 'Tap only',
   emptyRoom: 'Empty room',
   emptyRoomHint: 'Add devices on the phone',

@@ -10,6 +10,7 @@ export const devices: typeof english = {
     disabled: 'Desactivado',
     overhead: 'En el techo',
     noEntity: 'Sin entidad',
+    noActions: 'Sin acciones',
     overlap: 'Se solapa {{overlap}} con {{name}}',
     tiltOverlap: 'Su inclinación se solapa con {{name}}',
     zone: '{{bearing}} · {{width}} de ancho',

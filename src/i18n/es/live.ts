@@ -5,6 +5,7 @@ export const live: typeof english = {
   pointHint: 'Apunta a un dispositivo',
   chooseHint: 'Elige un dispositivo',
   engagedHint: 'Chasquea o toca',
+  noActionsHint: 'Aún sin acciones',
   tapOnly: 'Solo toque',
   emptyRoom: 'Habitación vacía',
   emptyRoomHint: 'Añade dispositivos en el teléfono',

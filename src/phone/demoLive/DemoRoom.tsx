@@ -35,7 +35,7 @@ export function DemoRoom({
   const { t } = useTranslation();
   const runtime = usePhoneRuntime();
   const faceSize = useIsShortWindow() ? SMALL_FACE_SIZE : LARGE_FACE_SIZE;
-  const profiles = useHomeStore((state) => state.home.profiles);
+  const { mappings, profiles } = useHomeStore((state) => state.home);
   const [session] = useState(() => createDemoLiveSession(runtime));
   const engagedDeviceId = useStore(session.store, (state) => state.engagedDeviceId);
   const { headingDeg, dragGesture, aimAtDevice } = useDemoAim(session, devices);
@@ -53,7 +53,13 @@ export function DemoRoom({
                 <LiveFace
                   size={faceSize}
                   store={session.store}
-                  scene={{ devices, profiles, sensorAvailability: 'all', needsToken: false }}
+                  scene={{
+                    devices,
+                    mappings,
+                    profiles,
+                    sensorAvailability: 'all',
+                    needsToken: false,
+                  }}
                   headingDeg={headingDeg}
                   roomName={room.name}
                   route="demo"

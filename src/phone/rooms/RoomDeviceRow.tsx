@@ -11,10 +11,16 @@ import { ZoneRowContent } from '../zones/ZoneRowContent';
 interface RoomDeviceRowProps {
   device: Device;
   roomDevices: readonly Device[];
+  hasActions: boolean;
   onPress: () => void;
 }
 
-export function RoomDeviceRow({ device, roomDevices, onPress }: RoomDeviceRowProps): ReactElement {
+export function RoomDeviceRow({
+  device,
+  roomDevices,
+  hasActions,
+  onPress,
+}: RoomDeviceRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card
@@ -23,8 +29,11 @@ export function RoomDeviceRow({ device, roomDevices, onPress }: RoomDeviceRowPro
       className="mb-2 min-h-16 flex-row items-center gap-3 px-3.5 py-3"
     >
       <ZoneRowContent device={device} roomDevices={roomDevices} />
-      {device.entityId === null ? (
-        <Badge label={t('devices.status.noEntity')} tone="warning" />
+      {device.entityId === null || !hasActions ? (
+        <Badge
+          label={t(`devices.status.${device.entityId ? 'noActions' : 'noEntity'}`)}
+          tone="warning"
+        />
       ) : (
         <DeviceIcon entityId={device.entityId} deviceClass={device.deviceClass} size={18} />
       )}

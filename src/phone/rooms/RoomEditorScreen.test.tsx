@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { createHomeWithDevices } from '../../../test/fixtures/createHomeWithDevices';
-import { createPosition, ROOM_ID } from '../../../test/fixtures/factories';
+import { createMapping, createPosition, ROOM_ID } from '../../../test/fixtures/factories';
 import { failStorageWrites } from '../../../test/harness/failStorageWrites';
 import {
   CAPTURE_DURATION_MS,
@@ -189,4 +189,12 @@ describe('positions', () => {
 
     expect(apps.getHome().positions).toEqual([]);
   });
+});
+
+it('marks only the devices without mappings as having no actions', async () => {
+  const mappings = [createMapping({ deviceId: home.devices[0].id })];
+
+  const { phone } = await renderPhone({ home: { ...home, mappings }, route });
+
+  expect(phone.getByRole('button', { name: /No actions/ })).toHaveTextContent(/Television/);
 });

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { RowContent } from '../../components/RowContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { Device } from '../../core/model/device';
-import { listRoomDevices } from '../../core/model/homeQueries';
+import { hasMapping, listRoomDevices } from '../../core/model/homeQueries';
 import { SCREEN_GUTTER } from '../../theme/tokens';
 import { CompassPreview } from '../compass/CompassPreview';
 import type { HomeDraft } from '../homeDraft/useHomeDraft';
@@ -104,6 +104,7 @@ export function RoomForm({
         <RoomDeviceRow
           device={device}
           roomDevices={devices}
+          hasActions={hasMapping(draft.home.mappings, device.id)}
           onPress={() => openAtPosition(`/devices/${device.id}`)}
         />
       )}

@@ -41,6 +41,14 @@ it.each([
   expect(watch.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it('does not invite a snap at a device without mappings', async () => {
+  const { watch, aimAt } = await renderWatch({ home: { ...LIVE_HOME, mappings: [] } });
+
+  await aimAt({ headingDeg: 90 });
+
+  expect(watch.getByText('No actions yet')).toBeOnTheScreen();
+});
+
 it('shows "No action" for a gesture without a mapping', async () => {
   const { watch, aimAt, performGesture } = await renderWatch({ home: LIVE_HOME });
   await aimAt({ headingDeg: 90 });

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { LiveFace } from '../../components/live/LiveFace';
 import type { PointingLocation } from '../../core/live/pointingLocation';
-import type { GestureProfile } from '../../core/model/gestureProfile';
+import type { Home } from '../../core/model/home';
 import { useFaceSize } from '../components/useFaceSize';
 import { useRouteStore } from '../runtime/WatchRuntimeContext';
 import type { LiveSession } from './liveSession';
@@ -12,7 +12,7 @@ import type { LiveSession } from './liveSession';
 interface LiveScreenProps {
   session: LiveSession;
   location: PointingLocation | null;
-  profiles: GestureProfile[];
+  home: Home;
   hasOverlay: boolean;
   onRoomPress: () => void;
   onChooseDevice: () => void;
@@ -21,7 +21,7 @@ interface LiveScreenProps {
 export function LiveScreen({
   session,
   location,
-  profiles,
+  home: { mappings, profiles },
   ...faceProps
 }: LiveScreenProps): ReactElement {
   const faceSize = useFaceSize();
@@ -39,7 +39,13 @@ export function LiveScreen({
     <LiveFace
       size={faceSize}
       store={session.store}
-      scene={{ devices: location?.devices ?? [], profiles, sensorAvailability, needsToken }}
+      scene={{
+        devices: location?.devices ?? [],
+        mappings,
+        profiles,
+        sensorAvailability,
+        needsToken,
+      }}
       headingDeg={headingDeg}
       // The position comes first, because the end of a long label is cut off.
       roomName={[location?.position?.name, location?.room.name].filter(Boolean).join(' · ')}

@@ -93,7 +93,7 @@ export function WatchScreens(): ReactElement {
       <LiveScreen
         session={liveSession}
         location={location}
-        profiles={home.profiles}
+        home={home}
         hasOverlay={hasOverlay}
         onRoomPress={() => openScreen('rooms')}
         onChooseDevice={() => openScreen('devices')}
