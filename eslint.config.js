@@ -39,6 +39,10 @@ const HERMES_MISSING_GLOBALS = ['Buffer', 'Iterator', 'crypto', 'document', 'loc
 /** Code that works in the simulator and in Jest, and fails on Android. */
 const ANDROID_RESTRICTED_SYNTAX = [
   {
+    selector: 'MemberExpression[object.name="router"][property.name="push"]',
+    message: 'A double tap calls router.push twice and opens two screens. Use router.navigate.',
+  },
+  {
     selector:
       'CallExpression[callee.property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
       '[callee.object.callee.property.name=/^(entries|keys|values)$/][callee.object.arguments.length=0]',
