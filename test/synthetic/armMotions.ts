@@ -40,7 +40,7 @@ export function getTurnProgress({ startMs, durationMs }: Motion, timeMs: number)
   return phase - Math.sin(2 * Math.PI * phase) / (2 * Math.PI);
 }
 
-function createSnapMotion(startMs: number, peakAcceleration: number): Motion {
+export function createSnapMotion(startMs: number, peakAcceleration: number): Motion {
   return {
     startMs,
     durationMs: SNAP_DURATION_MS,
@@ -123,4 +123,15 @@ export function createNonSnapMotions(peakAcceleration: number): Motion[] {
 export function createAimMotion(headingDeg: number, pitchDeg: number): Motion {
   const durationMs = Math.max(200, 3 * Math.abs(headingDeg), 120 * Math.sqrt(Math.abs(pitchDeg)));
   return { startMs: 0, durationMs, turn: { headingDeg, pitchDeg } };
+}
+
+/** Returns a 10 Hz tremor in roll, with a quarter of that amplitude in heading and pitch. */
+export function createTremorMotions(peakRadPerS: number, durationMs: number): Motion[] {
+  const halfPeriodMs = 50;
+  const swingDeg = (peakRadPerS / 2) * (halfPeriodMs / 1000) * DEGREES_PER_RADIAN;
+  return Array.from({ length: Math.ceil(durationMs / halfPeriodMs) }, (_, index) => {
+    const rollDeg = index % 2 === 0 ? swingDeg : -swingDeg;
+    const turn = { rollDeg, headingDeg: rollDeg / 4, pitchDeg: rollDeg / 4 };
+    return { startMs: index * halfPeriodMs, durationMs: halfPeriodMs, turn };
+  });
 }

@@ -45,6 +45,8 @@ export interface SyntheticArm {
   /** Queues a gesture. After a queued turn it first waits for a steady pose. */
   performGesture(kind: GestureKind, options?: GestureOptions): void;
   performNonSnap(options?: Pick<GestureOptions, 'peakAcceleration'>): void;
+  /** Adds motions to those in progress, with startMs relative to the current time. */
+  addMotions(motions: Motion[]): void;
   /** Emits the samples of the next durationMs. */
   advance(durationMs: number, sink: SensorSink): void;
   /** Returns the time until every queued motion has ended. */
@@ -184,6 +186,9 @@ export function createSyntheticArm({
     performGesture: (kind, options = {}) => queueGesture(createGestureMotions(kind, options)),
     performNonSnap: ({ peakAcceleration = 10 } = {}) =>
       queueGesture(createNonSnapMotions(peakAcceleration)),
+    addMotions(newMotions) {
+      queueMotions(newMotions, currentTimeMs);
+    },
     advance(durationMs, sink) {
       currentTimeMs += durationMs;
       for (let next = getNextStream(); next.nextTimeMs < currentTimeMs; next = getNextStream()) {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { createSnapMotion, createTremorMotions } from '../../../test/synthetic/armMotions';
 import { createPipelineFixture, LAMP } from '../../../test/synthetic/pipelineFixture';
 import { createSeededRandom } from '../../../test/synthetic/seededRandom';
-import { createSyntheticArm } from '../../../test/synthetic/syntheticArm';
+import { createSyntheticArm, type SyntheticArm } from '../../../test/synthetic/syntheticArm';
 import { GESTURE_KINDS, type GestureKind } from '../model/trigger';
 import { playRecording } from '../recording/recording';
 import { createRecordingBuffer } from '../recording/recordingBuffer';
@@ -145,23 +146,59 @@ it('continues after the sensor clock restarts', () => {
   expect(gestures).toMatchObject([{ kind: 'snap', deviceId: LAMP.id }]);
 });
 
+it.each(GESTURE_KINDS)('recognizes %s from an arm with a tremor of 0.6 rad/s', (kind) => {
+  const { arm, advanceTime, performGesture, gestures } = createPipelineFixture();
+  arm.addMotions(createTremorMotions(0.6, 2000));
+  advanceTime(1000);
+
+  performGesture(kind, {}, 1000);
+
+  expect(gestures).toMatchObject([{ kind, deviceId: LAMP.id }]);
+});
+
+it('ignores a knock while the gyroscope is stalled', () => {
+  const { arm, pipeline, gestures } = createPipelineFixture();
+
+  arm.performNonSnap({ peakAcceleration: 30 });
+  arm.advance(2000, { ...pipeline, addAngularVelocity() {} });
+
+  expect(gestures).toEqual([]);
+});
+
 describe.each([
   ['accelerations', 'angularVelocities', 'orientations'],
   ['orientations', 'angularVelocities', 'accelerations'],
-] as const)('with streams delivered in 60 ms batches of %s, %s, %s', (...streamNames) => {
-  it.each(GESTURE_KINDS)('recognizes %s', (kind) => {
-    const { arm, pipeline, gestures } = createPipelineFixture();
-    const emptyRecording = createRecordingBuffer(1).getRecording();
+] as const)('with streams delivered in batches of %s, %s, %s', (...streamNames) => {
+  const emptyRecording = createRecordingBuffer(1).getRecording();
 
-    arm.performGesture(kind);
-    for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) {
+  function deliverBatches(arm: SyntheticArm, sink: SensorSink, batchMs: number) {
+    for (let elapsedMs = 0; elapsedMs < 1200; elapsedMs += batchMs) {
       const batch = createRecordingBuffer(1);
-      arm.advance(60, batch);
+      arm.advance(batchMs, batch);
       for (const name of streamNames) {
-        playRecording({ ...emptyRecording, [name]: batch.getRecording()[name] }, pipeline);
+        playRecording({ ...emptyRecording, [name]: batch.getRecording()[name] }, sink);
       }
     }
+  }
 
-    expect(gestures).toMatchObject([{ kind, deviceId: LAMP.id }]);
+  describe.each([60, 200])('of %d ms', (batchMs) => {
+    it.each(GESTURE_KINDS)('recognizes %s', (kind) => {
+      const { arm, pipeline, gestures } = createPipelineFixture();
+
+      arm.performGesture(kind);
+      deliverBatches(arm, pipeline, batchMs);
+
+      expect(gestures).toMatchObject([{ kind, deviceId: LAMP.id }]);
+    });
+
+    it('ignores the impact that ends a short fall of the hand', () => {
+      const { arm, pipeline, gestures } = createPipelineFixture();
+      const fall = { startMs: 0, durationMs: 120, turn: { pitchDeg: -16 } };
+
+      arm.addMotions([fall, createSnapMotion(100, 80)]);
+      deliverBatches(arm, pipeline, batchMs);
+
+      expect(gestures).toEqual([]);
+    });
   });
 });

@@ -13,7 +13,7 @@ import { isArmRaiseOrDrop } from './movementConditions';
 import { createRotationDetector } from './rotationDetector';
 import { createSampleRateMeter } from './sampleRateMeter';
 import { measureSnapCandidate, type SnapCandidate } from './snapCandidate';
-import { createSpikeDetector, type Spike } from './spikeDetector';
+import { createSpikeDetector, type Spike, SPIKE_TAIL_MS } from './spikeDetector';
 import type { Stroke } from './strokeDetector';
 
 /** Arm movement is slow, so only the snap signal is computed for every sample. */
@@ -28,7 +28,7 @@ export interface CandidateListener {
   getMinSpikePeak?(): number;
   onSnapCandidate(candidate: SnapCandidate): void;
   onMovementCandidate(candidate: MovementCandidate): void;
-  /** Called last for each valid acceleration sample. */
+  /** Called for each valid acceleration sample, once every complete spike has been reported. */
   onTimeAdvance(timeMs: number): void;
   /** Called last for each valid gyroscope sample, with the change of pitch in progress. */
   onPitchStroke?(timeMs: number, stroke: Readonly<Stroke> | null): void;
@@ -70,15 +70,37 @@ export function createCandidateDetector(
   const spikeDetector = createSpikeDetector(handleSpike);
   const flickDetector = createFlickDetector(gravity, forearmAxisSign, handleMovement);
   const rotationDetector = createRotationDetector(handleMovement);
+  let pendingSpikes: Spike[] = [];
   let accelerationTimeMs = -Infinity;
-  let gravityTimeMs = -Infinity;
+  let gravityCorrectionTimeMs = -Infinity;
+  let gravityEntryTimeMs = -Infinity;
   let angularVelocityTimeMs = -Infinity;
   let remainingSuppressionMs = 0;
 
   function handleSpike(spike: Spike): void {
-    if (spike.peak < (listener.getMinSpikePeak?.() ?? 0)) return;
-    const candidate = measureSnapCandidate(spike, history, forearmAxisSign);
-    if (candidate) listener.onSnapCandidate(candidate);
+    if (spike.peak >= (listener.getMinSpikePeak?.() ?? 0)) pendingSpikes.push(spike);
+  }
+
+  function isGyroscopeStalled(): boolean {
+    return accelerationTimeMs - angularVelocityTimeMs > MAX_SAMPLE_INTERVAL_MS;
+  }
+
+  /** Streams arrive in separate batches, so a spike waits for the gyroscope samples around it. */
+  function isReadyToMeasure({ timeMs }: Spike): boolean {
+    return angularVelocityTimeMs >= timeMs + SPIKE_TAIL_MS || isGyroscopeStalled();
+  }
+
+  function measurePendingSpikes(): void {
+    while (pendingSpikes[0] && isReadyToMeasure(pendingSpikes[0])) {
+      const candidate = measureSnapCandidate(pendingSpikes[0], history, forearmAxisSign);
+      pendingSpikes.shift();
+      if (candidate) listener.onSnapCandidate(candidate);
+    }
+  }
+
+  function discardSpikes(): void {
+    spikeDetector.reset();
+    pendingSpikes = [];
   }
 
   function handleMovement(movement: Movement): void {
@@ -89,23 +111,35 @@ export function createCandidateDetector(
 
   function restartAcceleration(sample: VectorSample): void {
     history.snapSignals.clear();
-    history.gravities.clear();
-    gravityTimeMs = sample.timeMs;
+    clearGravities();
+    gravityCorrectionTimeMs = sample.timeMs;
     filterX.reset(sample.x);
     filterY.reset(sample.y);
     filterZ.reset(sample.z);
     gravityEstimator.reset(sample);
-    spikeDetector.reset();
+    discardSpikes();
     listener.onGap();
   }
 
-  function updateGravity(sample: VectorSample): void {
-    gravityEstimator.addAcceleration(sample, sample.timeMs - gravityTimeMs);
-    gravityTimeMs = sample.timeMs;
-    const entry = history.gravities.appendEntry(gravityTimeMs);
+  function clearGravities(): void {
+    history.gravities.clear();
+    gravityEntryTimeMs = -Infinity;
+  }
+
+  function appendGravityEntry(timeMs: number): void {
+    if (timeMs - gravityEntryTimeMs < MIN_GRAVITY_INTERVAL_MS) return;
+    gravityEntryTimeMs = timeMs;
+    const entry = history.gravities.appendEntry(timeMs);
     entry.x = gravity.x;
     entry.y = gravity.y;
     entry.z = gravity.z;
+  }
+
+  function correctGravity(sample: VectorSample): void {
+    gravityEstimator.addAcceleration(sample, sample.timeMs - gravityCorrectionTimeMs);
+    gravityCorrectionTimeMs = sample.timeMs;
+    // The estimate turns with the gyroscope, so its entries normally take that stream's timestamps.
+    if (isGyroscopeStalled()) appendGravityEntry(sample.timeMs);
   }
 
   function addAcceleration(sample: VectorSample): void {
@@ -129,21 +163,23 @@ export function createCandidateDetector(
       remainingSuppressionMs -= intervalMs;
       snapSignal = 0;
     }
-    if (timeMs - gravityTimeMs >= MIN_GRAVITY_INTERVAL_MS) updateGravity(sample);
+    if (timeMs - gravityCorrectionTimeMs >= MIN_GRAVITY_INTERVAL_MS) correctGravity(sample);
     rateMeter.addInterval(intervalMs);
     history.snapSignals.appendEntry(timeMs).snapSignal = snapSignal;
     spikeDetector.addSignal(snapSignal, timeMs);
-    listener.onTimeAdvance(timeMs);
+    if (pendingSpikes.length > 0) measurePendingSpikes();
+    if (pendingSpikes.length === 0) listener.onTimeAdvance(timeMs);
   }
 
   function addAngularVelocity(sample: VectorSample): void {
-    const { timeMs, x, y, z } = sample;
-    if (!isValidReading(sample)) return;
-    const intervalMs = timeMs - angularVelocityTimeMs;
+    const intervalMs = sample.timeMs - angularVelocityTimeMs;
     if (intervalMs < MIN_GYROSCOPE_INTERVAL_MS && intervalMs >= -MAX_SAMPLE_INTERVAL_MS) return;
+    if (!isValidReading(sample)) return;
+    const { timeMs, x, y, z } = sample;
     angularVelocityTimeMs = timeMs;
     if (intervalMs < 0 || intervalMs > MAX_SAMPLE_INTERVAL_MS) {
       history.angularVelocities.clear();
+      clearGravities();
       flickDetector.reset();
       rotationDetector.reset();
       return;
@@ -155,6 +191,8 @@ export function createCandidateDetector(
     entry.y = y;
     entry.z = z;
     gravityEstimator.addAngularVelocity(sample, intervalMs);
+    appendGravityEntry(timeMs);
+    if (pendingSpikes.length > 0) measurePendingSpikes();
     if (Math.abs(x) > FAST_ROLL_RAD_PER_S) listener.onFastRoll?.(timeMs);
     rotationDetector.addRollVelocity(forearmAxisSign * x, timeMs, intervalMs);
     flickDetector.addAngularVelocity(sample, intervalMs);
@@ -166,7 +204,7 @@ export function createCandidateDetector(
     addAngularVelocity,
     suppressSnaps(durationMs) {
       remainingSuppressionMs = Math.max(remainingSuppressionMs, durationMs);
-      spikeDetector.reset();
+      discardSpikes();
     },
     getSampleRateHz: rateMeter.getSampleRateHz,
   };

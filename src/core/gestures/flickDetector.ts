@@ -1,16 +1,15 @@
 import type { Vector } from '../pointing/vector';
 import type { ForearmAxisSign, VectorSample } from '../sensors/samples';
 import { DEGREES_PER_MILLIRADIAN } from './motionHistory';
-import type { Movement, PitchAxis } from './movementCandidate';
+import { createSingleStrokeMovement, type Movement, type PitchAxis } from './movementCandidate';
 import { createStrokeDetector, type Stroke } from './strokeDetector';
 
 const STROKE_EDGE_RAD_PER_S = 0.8;
 const MIN_PEAK_RAD_PER_S = 2;
 /** The jolt of a snap or a knock is fast, but turns the forearm by less than this. */
 const MIN_ANGLE_DEG = 18;
-/** A wave or a reach changes pitch too, but it travels sideways or is still doing so at its end. */
+/** A wave or a reach changes pitch too, but it travels sideways. */
 const MAX_YAW_DEG = 35;
-const MAX_FINAL_YAW_RATIO = 0.35;
 
 export interface FlickDetector {
   /** Updated in place. */
@@ -27,14 +26,12 @@ export function createFlickDetector(
   onMovement: (movement: Movement) => void,
 ): FlickDetector {
   const pitchAxis = { y: -forearmAxisSign, z: 0 };
-  let yawRadPerS = 0;
   let yawDeg = 0;
   const strokeDetector = createStrokeDetector(STROKE_EDGE_RAD_PER_S, (stroke) => {
     if (stroke.peakRadPerS < MIN_PEAK_RAD_PER_S || stroke.angleDeg < MIN_ANGLE_DEG) return;
     if (Math.abs(yawDeg) > MAX_YAW_DEG) return;
-    if (Math.abs(yawRadPerS) > MAX_FINAL_YAW_RATIO * stroke.peakRadPerS) return;
     const kind = stroke.sign > 0 ? 'flick_up' : 'flick_down';
-    onMovement({ ...stroke, kind, isComplete: true, pauseMs: 0 });
+    onMovement(createSingleStrokeMovement(kind, stroke));
   });
 
   return {
@@ -44,9 +41,9 @@ export function createFlickDetector(
       if (transverseGravity === 0) return;
       const upY = gravity.y / transverseGravity;
       const upZ = gravity.z / transverseGravity;
-      yawRadPerS = y * upY + z * upZ;
+      const yawRadPerS = y * upY + z * upZ;
 
-      // The axis is fixed during a stroke; otherwise it would reverse as the arm passes the vertical.
+      // The axis is fixed during a stroke, or it would reverse as the arm passes the vertical.
       const stroke = strokeDetector.getCurrentStroke();
       if (!stroke) {
         pitchAxis.y = -forearmAxisSign * upZ;

@@ -20,7 +20,7 @@ const DEFAULT_SNAP: GestureParameters = {
   // An abrupt rise and a fast decay, at the times in ENVELOPE_OFFSETS_MS.
   templateVector: [0.03, 0.03, 0.03, 0.03, 0.04, 0.08, 0.25, 0.55, 1, 0.7, 0.4, 0.2, 0.12],
   minCorrelation: 0.7,
-  poseLimits: { turnDeg: 6, angularVelocityRadPerS: 1, noiseRatio: 0.2, windUpDeg: 10 },
+  poseLimits: { turnDeg: 6, angularVelocityRadPerS: 1, noiseRatio: 0.2, windUpDeg: 12 },
   wristRollMinDeg: 0,
   wristRollMaxDeg: 180,
 };
@@ -34,7 +34,7 @@ const DEFAULT_FLICK: GestureParameters = {
   windowMaxMs: 400,
   templateVector: [0, 1, 0],
   minCorrelation: 0.85,
-  poseLimits: { turnDeg: 6, angularVelocityRadPerS: 1, noiseRatio: 0.25, windUpDeg: 15 },
+  poseLimits: { turnDeg: 6, angularVelocityRadPerS: 1, noiseRatio: 0.35, windUpDeg: 15 },
   wristRollMinDeg: 0,
   wristRollMaxDeg: 180,
 };
@@ -53,7 +53,7 @@ export const DEFAULT_PARAMETERS: ParametersByKind = {
     windowMaxMs: 1200,
     templateVector: [1, 0, 0],
     // Everyday motion is rarely this fast in both directions, so the pose can be less strict.
-    poseLimits: { turnDeg: 30, angularVelocityRadPerS: 5, noiseRatio: 0.25, windUpDeg: 100 },
+    poseLimits: { turnDeg: 30, angularVelocityRadPerS: 5, noiseRatio: 0.35, windUpDeg: 100 },
   },
 };
 

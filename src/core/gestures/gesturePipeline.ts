@@ -60,6 +60,7 @@ export function createGesturePipeline(
 
   function handleMovement(gesture: GestureEvent, endMs: number): void {
     snapRecognizer.discardSnapSince(gesture.timeMs - MOVEMENT_JERK_MS);
+    snapRecognizer.ignoreSpikesBefore(endMs);
     if (gesture.deviceId !== null) targetTracker.retainDevice(gesture.deviceId, endMs);
     listener.onGesture(gesture);
   }

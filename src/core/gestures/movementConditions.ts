@@ -6,9 +6,9 @@ import { getProjection } from './similarity';
 
 const MAX_HANGING_PITCH_DEG = -70;
 
-/** Returns the conditions on the strokes themselves that movement fails. */
-export function listStrokeFailures(
-  { peakRadPerS, angleDeg, durationMs, axisShares }: MovementFeatures,
+/** Returns the conditions of parameters that a movement fails. */
+export function listMovementFailures(
+  { peakRadPerS, angleDeg, durationMs, axisShares, pose }: MovementFeatures,
   parameters: GestureParameters,
 ): RejectionReason[] {
   const reasons: RejectionReason[] = [];
@@ -25,16 +25,7 @@ export function listStrokeFailures(
   ) {
     reasons.push('wrong_shape');
   }
-  return reasons;
-}
-
-/** Returns every condition that movement fails, those on its pose included. */
-export function listMovementFailures(
-  movement: MovementFeatures,
-  parameters: GestureParameters,
-): RejectionReason[] {
-  const reasons = listStrokeFailures(movement, parameters);
-  if (!isPoseSteady(movement.pose, parameters.poseLimits)) reasons.push('arm_moving');
+  if (!isPoseSteady(pose, parameters.poseLimits)) reasons.push('arm_moving');
   return reasons;
 }
 

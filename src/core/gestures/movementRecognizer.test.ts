@@ -1,4 +1,4 @@
-import { createPipelineFixture, LAMP } from '../../../test/synthetic/pipelineFixture';
+import { createPipelineFixture, LAMP, TELEVISION } from '../../../test/synthetic/pipelineFixture';
 import { createProfile } from '../../../test/synthetic/syntheticTraining';
 import { MOVEMENT_KINDS } from '../model/trigger';
 import { DEFAULT_PARAMETERS } from './gestureParameters';
@@ -24,6 +24,20 @@ it('counts a flick down that directly follows a flick up and its return', () => 
   expect(listKinds()).toEqual(['flick_up', 'flick_down']);
 });
 
+it('does not count a stroke from another pitch as a repetition without a compass', () => {
+  const { arm, advanceTime, performGesture, listKinds } = createPipelineFixture(
+    { fixedDeviceId: LAMP.id },
+    { orientationRateHz: 0 },
+  );
+  performGesture('flick_up', {}, 600);
+  arm.addMotions([{ startMs: 0, durationMs: 800, turn: { pitchDeg: -45 } }]);
+  advanceTime(800);
+
+  performGesture('flick_up', { returnSpeedRatio: 0 });
+
+  expect(listKinds()).toEqual(['flick_up']);
+});
+
 it('ignores a return stroke that follows a pause', () => {
   const { performGesture, listKinds } = createPipelineFixture();
 
@@ -43,6 +57,18 @@ it.each([
   );
 
   performGesture(kind, { angleDeg: 60, returnSpeedRatio: 0 });
+
+  expect(listKinds()).toEqual([]);
+});
+
+it('does not take a lift of the hand that goes on turning for a flick', () => {
+  const { arm, advanceTime, listKinds } = createPipelineFixture();
+
+  arm.addMotions([
+    { startMs: 0, durationMs: 350, turn: { pitchDeg: 50 } },
+    { startMs: 180, durationMs: 500, turn: { rollDeg: 70 } },
+  ]);
+  advanceTime(2000);
 
   expect(listKinds()).toEqual([]);
 });
@@ -99,6 +125,32 @@ describe('a rotation', () => {
     performGesture('rotate', { peakRadPerS: 14, offAxisRatio: 0.35, returnSpeedRatio: 0.4 });
 
     expect(listKinds()).toEqual(['rotate']);
+  });
+
+  it('is recognized with a relaxed return', () => {
+    const { performGesture, listKinds } = createPipelineFixture();
+
+    performGesture('rotate', { peakRadPerS: 24, returnSpeedRatio: 0.25 });
+
+    expect(listKinds()).toEqual(['rotate']);
+  });
+
+  it('does not take its sign from a wind-up', () => {
+    const { performGesture, gestures } = createPipelineFixture();
+
+    performGesture('rotate', { rotationSign: 1, angleDeg: 90, windUpDeg: 40 });
+
+    expect(gestures).toMatchObject([{ kind: 'rotate', rotationSign: 1 }]);
+  });
+
+  it('does not act on the device that the arm has just left', () => {
+    const { arm, advanceTime, performGesture, gestures } = createPipelineFixture();
+    arm.addMotions([{ startMs: 0, durationMs: 600, turn: { headingDeg: 40 } }]);
+    advanceTime(700);
+
+    performGesture('rotate');
+
+    expect(gestures).toMatchObject([{ kind: 'rotate', deviceId: TELEVISION.id }]);
   });
 
   it('counts once when the wrist keeps oscillating', () => {

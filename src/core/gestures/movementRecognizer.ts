@@ -1,7 +1,8 @@
 import type { MovementKind } from '../model/trigger';
 import type { MovementCandidate } from './movementCandidate';
-import { isReturnToPose, listMovementFailures, listStrokeFailures } from './movementConditions';
+import { isReturnToPose, listMovementFailures } from './movementConditions';
 import type { GestureEvent, RejectionReason } from './pipelineTypes';
+import { STILL_POSE } from './poseMotion';
 import { type RecognizerContext, REPEAT_WINDOW_MS } from './recognizerContext';
 import type { Stroke } from './strokeDetector';
 
@@ -10,6 +11,8 @@ const RETURN_WINDOW_MS = 2500;
 /** A flick follows its wind-up within this time, and goes farther by MIN_OVERSHOOT_RATIO. */
 const MAX_REVERSAL_MS = 90;
 const MIN_OVERSHOOT_RATIO = 1.15;
+/** Without a compass the device never changes, so only the pitch shows that the arm has left it. */
+const MAX_REPEAT_PITCH_CHANGE_DEG = 20;
 
 /** A candidate that meets every condition, and the event that it fires. */
 interface Match extends MovementCandidate {
@@ -66,6 +69,8 @@ export function createMovementRecognizer(
       return null;
     }
     if (candidate.startMs - previous.endMs > REPEAT_WINDOW_MS) return null;
+    const pitchChangeDeg = Math.abs(candidate.startPitchDeg - previous.startPitchDeg);
+    if (pitchChangeDeg > MAX_REPEAT_PITCH_CHANGE_DEG) return null;
     const event = createEvent(candidate, candidate.startMs, candidate.startPitchDeg);
     return event.deviceId === previous.event.deviceId ? event : null;
   }
@@ -95,9 +100,11 @@ export function createMovementRecognizer(
 
   function listFailures(candidate: MovementCandidate, isRepeat: boolean): RejectionReason[] {
     const parameters = context.getParameters()[candidate.kind];
-    const reasons = isRepeat
-      ? listStrokeFailures(candidate, parameters)
-      : listMovementFailures(candidate, parameters);
+    // A repetition has no pose or wind-up of its own, but it must stop like any other movement.
+    const pose = isRepeat
+      ? { ...STILL_POSE, noiseRatio: candidate.pose.noiseRatio }
+      : candidate.pose;
+    const reasons = listMovementFailures({ ...candidate, pose }, parameters);
     if (!isRepeat && isReturnToPose(candidate)) reasons.push('wrong_shape');
     if (!candidate.isComplete) reasons.push('no_return');
     return reasons;

@@ -13,19 +13,6 @@ export const STILL_POSE: PoseMotion = {
   windUpDeg: 0,
 };
 
-/**
- * Multiplies the motion in pose by weight. A weak gesture resembles everyday motion more than a
- * distinct one, so it gets a weight above 1 and needs a steadier pose to meet the same limits.
- */
-export function applyPoseWeight(pose: PoseMotion, weight: number): PoseMotion {
-  return {
-    turnDeg: weight * pose.turnDeg,
-    angularVelocityRadPerS: weight * pose.angularVelocityRadPerS,
-    noiseRatio: pose.noiseRatio,
-    windUpDeg: weight * pose.windUpDeg,
-  };
-}
-
 export function isPoseSteady(pose: PoseMotion, limits: PoseMotion): boolean {
   return (
     pose.turnDeg <= limits.turnDeg &&

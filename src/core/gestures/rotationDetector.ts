@@ -1,15 +1,16 @@
-import type { Movement } from './movementCandidate';
+import { createSingleStrokeMovement, type Movement } from './movementCandidate';
 import { createStrokeDetector, type Stroke } from './strokeDetector';
 
 const STROKE_EDGE_RAD_PER_S = 1.5;
 const MIN_STROKE_PEAK_RAD_PER_S = 4;
 const MIN_STROKE_ANGLE_DEG = 25;
-/** A twitch of the wrist can be as fast as a rotation, but neither of its strokes is this large. */
-const MIN_ROTATION_ANGLE_DEG = 50;
+/** A twitch of the wrist or a wind-up can be as fast as a rotation, but is not this large. */
+const MIN_FIRST_ANGLE_DEG = 50;
 const MAX_PAUSE_MS = 400;
-/** A stroke much smaller or slower than its neighbor is a wind-up or a rebound, not its pair. */
+/** A stroke much smaller than its neighbor is a wind-up or a rebound, not its pair. */
 const MIN_ANGLE_RATIO = 0.4;
-const MIN_PEAK_RATIO = 0.3;
+/** The return can be relaxed, but a first stroke much slower than the second is a wind-up. */
+const MIN_FIRST_PEAK_RATIO = 0.3;
 
 export interface RotationDetector {
   /** rollRadPerS is positive clockwise, as the wearer sees it. */
@@ -17,16 +18,13 @@ export interface RotationDetector {
   reset(): void;
 }
 
-function getSizeRatio(first: number, second: number): number {
-  return Math.min(first, second) / Math.max(first, second);
-}
-
 function isOutAndBack(first: Stroke, second: Stroke): boolean {
+  const angleRatio = second.angleDeg / first.angleDeg;
   return (
     first.sign !== second.sign &&
-    Math.max(first.angleDeg, second.angleDeg) >= MIN_ROTATION_ANGLE_DEG &&
-    getSizeRatio(first.angleDeg, second.angleDeg) >= MIN_ANGLE_RATIO &&
-    getSizeRatio(first.peakRadPerS, second.peakRadPerS) >= MIN_PEAK_RATIO
+    first.angleDeg >= MIN_FIRST_ANGLE_DEG &&
+    Math.min(angleRatio, 1 / angleRatio) >= MIN_ANGLE_RATIO &&
+    first.peakRadPerS >= MIN_FIRST_PEAK_RATIO * second.peakRadPerS
   );
 }
 
@@ -49,6 +47,7 @@ export function createRotationDetector(onMovement: (movement: Movement) => void)
       isComplete: true,
       pauseMs: stroke.startMs - firstStroke.endMs,
       endMs: stroke.endMs,
+      firstPeakRadPerS: firstStroke.peakRadPerS,
       peakRadPerS: Math.max(firstStroke.peakRadPerS, stroke.peakRadPerS),
     });
   });
@@ -59,8 +58,7 @@ export function createRotationDetector(onMovement: (movement: Movement) => void)
       const stroke = previousStroke;
       if (stroke && timeMs - stroke.endMs > MAX_PAUSE_MS && !strokeDetector.getCurrentStroke()) {
         previousStroke = null;
-        if (!isPreviousPaired)
-          onMovement({ ...stroke, kind: 'rotate', isComplete: false, pauseMs: 0 });
+        if (!isPreviousPaired) onMovement(createSingleStrokeMovement('rotate', stroke));
       }
     },
     reset() {

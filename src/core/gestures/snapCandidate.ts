@@ -1,4 +1,3 @@
-import { clamp } from '../clamp';
 import type { PoseMotion } from '../model/gestureProfile';
 import type { ForearmAxisSign } from '../sensors/samples';
 import {
@@ -7,7 +6,7 @@ import {
   measureRotation,
   type MotionHistory,
 } from './motionHistory';
-import { applyPoseWeight, MIN_POSE_HISTORY_MS, POSE_END_MS, POSE_START_MS } from './poseMotion';
+import { MIN_POSE_HISTORY_MS, POSE_END_MS, POSE_START_MS } from './poseMotion';
 import { type Spike, SPIKE_TAIL_MS } from './spikeDetector';
 
 const ENVELOPE_OFFSETS_MS = [-160, -140, -120, -100, -80, -60, -40, -20, 0, 20, 40, 60, 80];
@@ -20,9 +19,8 @@ const MAX_ROTATION_DEG = 35;
 const MAX_TAIL_RAD_PER_S = 5;
 const TAIL_START_MS = 50;
 const RISE_TIME_MS = 40;
-/** In m/s². Most everyday bumps that reach the default threshold stay under twice its value. */
-const DISTINCT_PEAK = 16;
-const MAX_POSE_WEIGHT = 2;
+/** In m/s². A bump on a nearly still arm is rarely this strong. */
+const DISTINCT_PEAK = 20;
 /** A snap has decayed below this share of its peak by the time that another can follow. */
 const MAX_DECAY_RATIO = 0.3;
 
@@ -42,18 +40,51 @@ export interface SnapCandidate extends SnapFeatures {
   pitchDeg: number;
 }
 
+/** A gyroscope that stopped before endMs would report a still arm. */
+function hasGyroscopeStopped({ angularVelocities }: MotionHistory, endMs: number): boolean {
+  const latestEntry = angularVelocities.findEntry(Infinity);
+  return latestEntry !== undefined && latestEntry.timeMs < endMs;
+}
+
+/** A weak spike resembles an everyday bump, so the motion around it is weighted up. */
+function measurePose(
+  { timeMs, peak }: Spike,
+  history: MotionHistory,
+  spikeTurnDeg: number,
+): PoseMotion {
+  const poseEndMs = timeMs - POSE_END_MS;
+  const rotation = measureRotation(history, timeMs - POSE_START_MS, poseEndMs);
+  const weight = Math.max(1, DISTINCT_PEAK / peak);
+  return {
+    turnDeg: weight * rotation.turnDeg,
+    angularVelocityRadPerS: weight * rotation.peakRadPerS,
+    noiseRatio: getMaxSnapSignal(history, timeMs - QUIET_START_MS, poseEndMs) / peak,
+    windUpDeg: weight * spikeTurnDeg,
+  };
+}
+
+/** Samples after SPIKE_TAIL_MS are left out, since their number depends on the batching. */
+function measureEnvelope({ timeMs, peak }: Spike, history: MotionHistory): number[] {
+  return ENVELOPE_OFFSETS_MS.map((offsetMs) => {
+    const startMs = timeMs + offsetMs - ENVELOPE_BIN_RADIUS_MS;
+    const endMs = timeMs + Math.min(offsetMs + ENVELOPE_BIN_RADIUS_MS, SPIKE_TAIL_MS);
+    return getMaxSnapSignal(history, startMs, endMs) / peak;
+  });
+}
+
 /** Returns the features of spike, or null when its pose is unknown or it is part of a movement. */
 export function measureSnapCandidate(
-  { timeMs, peak }: Spike,
+  spike: Spike,
   history: MotionHistory,
   forearmAxisSign: ForearmAxisSign,
 ): SnapCandidate | null {
-  const poseEndMs = timeMs - POSE_END_MS;
-  const poseEntry = history.gravities.findEntry(poseEndMs);
+  const { timeMs, peak } = spike;
+  const poseEntry = history.gravities.findEntry(timeMs - POSE_END_MS);
   if (!poseEntry || !history.gravities.findEntry(timeMs - MIN_POSE_HISTORY_MS)) return null;
 
   const endMs = timeMs + SPIKE_TAIL_MS;
-  const spikeRotation = measureRotation(history, poseEndMs, endMs);
+  if (hasGyroscopeStopped(history, endMs)) return null;
+  const spikeRotation = measureRotation(history, timeMs - POSE_END_MS, endMs);
   if (
     Math.max(spikeRotation.turnDeg, spikeRotation.rollDeg) > MAX_ROTATION_DEG ||
     measureRotation(history, timeMs + TAIL_START_MS, endMs).peakRadPerS > MAX_TAIL_RAD_PER_S
@@ -61,23 +92,12 @@ export function measureSnapCandidate(
     return null;
   }
 
-  const poseRotation = measureRotation(history, timeMs - POSE_START_MS, poseEndMs);
-  const pose = {
-    turnDeg: poseRotation.turnDeg,
-    angularVelocityRadPerS: poseRotation.peakRadPerS,
-    noiseRatio: getMaxSnapSignal(history, timeMs - QUIET_START_MS, poseEndMs) / peak,
-    windUpDeg: spikeRotation.turnDeg,
-  };
-  const getEnvelopeValue = (offsetMs: number): number => {
-    const binStartMs = timeMs + offsetMs - ENVELOPE_BIN_RADIUS_MS;
-    return getMaxSnapSignal(history, binStartMs, binStartMs + 2 * ENVELOPE_BIN_RADIUS_MS) / peak;
-  };
   return {
     timeMs,
     onsetMs: timeMs - RISE_TIME_MS,
     peak,
-    envelope: ENVELOPE_OFFSETS_MS.map(getEnvelopeValue),
-    pose: applyPoseWeight(pose, clamp(DISTINCT_PEAK / peak, 1, MAX_POSE_WEIGHT)),
+    envelope: measureEnvelope(spike, history),
+    pose: measurePose(spike, history, spikeRotation.turnDeg),
     ...getAttitude(poseEntry, forearmAxisSign),
   };
 }

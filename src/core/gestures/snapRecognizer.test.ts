@@ -32,6 +32,38 @@ describe('a single snap', () => {
 
     expect(listKinds()).toEqual(['snap', 'snap', 'snap']);
   });
+
+  it('is discarded when weaker spikes follow, as in typing', () => {
+    const { performGesture, listKinds } = createPipelineFixture();
+
+    performGesture('snap', { peakAcceleration: 20 }, 250);
+    performGesture('snap', { peakAcceleration: 6 });
+
+    expect(listKinds()).toEqual([]);
+  });
+
+  it('needs a new pose after a bump has followed the previous snap', () => {
+    const { performGesture, listKinds } = createPipelineFixture();
+    performGesture('snap', { peakAcceleration: 20 }, 800);
+    performGesture('snap', { peakAcceleration: 8 }, 300);
+
+    performGesture('snap', { peakAcceleration: 20 });
+
+    expect(listKinds()).toEqual(['snap']);
+  });
+
+  it.each([
+    [12, []],
+    [50, ['snap']],
+  ])('of %d m/s² from a drifting arm fires %j', (peakAcceleration, expectedKinds) => {
+    const { arm, advanceTime, performGesture, listKinds } = createPipelineFixture();
+    arm.addMotions([{ startMs: 0, durationMs: 500, turn: { headingDeg: 4 } }]);
+    advanceTime(500);
+
+    performGesture('snap', { peakAcceleration });
+
+    expect(listKinds()).toEqual(expectedKinds);
+  });
 });
 
 describe('two snaps', () => {

@@ -7,8 +7,8 @@ import { SPIKE_TAIL_MS } from './spikeDetector';
 
 /** A touch event reaches JavaScript up to this long after the finger has hit the screen. */
 const TOUCH_LATENCY_MS = 200;
-/** A spike of this share of the pending snap's peak that is not itself a snap cancels it. */
-const AMBIGUOUS_PEAK_RATIO = 0.4;
+/** A snap is isolated: a spike of this share of its peak, unless also a snap, is other activity. */
+const DISTURBANCE_PEAK_RATIO = 0.25;
 
 interface FirstSnap extends GestureOnset {
   timeMs: number;
@@ -20,6 +20,8 @@ export interface SnapRecognizer {
   advanceTime(timeMs: number): void;
   /** Discards the pending snap if it came at or after startMs. */
   discardSnapSince(startMs: number): void;
+  /** Ignores the spikes before endMs that a lagging accelerometer has yet to deliver. */
+  ignoreSpikesBefore(endMs: number): void;
   /** Discards the pending snap if it can be the impact of a touch that was reported just now. */
   discardTouchSnap(): void;
   getPendingDeviceId(): string | null;
@@ -34,16 +36,23 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
   let windowStartMs = 0;
   let windowEndMs = -Infinity;
   let refractoryEndMs = -Infinity;
+  let repeatEndMs = -Infinity;
   let rejectionTimeMs = -Infinity;
   let latestTimeMs = -Infinity;
+
+  function isDisturbance(rejectedSpike: SnapCandidate): boolean {
+    return rejectedSpike.peak >= DISTURBANCE_PEAK_RATIO * firstPeak;
+  }
 
   function addSecondSnap(firstSnap: FirstSnap, candidate: SnapCandidate): void {
     const { snap } = context.getParameters();
     const secondSnap = isolateSecondSnap(candidate, { timeMs: firstSnap.timeMs, peak: firstPeak });
     const [reason] = listSpikeFailures(secondSnap, snap);
     if (reason) {
+      if (!isDisturbance(candidate)) return;
+      repeatEndMs = -Infinity;
       // Either a failed double snap or one bump among several; a single snap was not meant.
-      if (pendingSnap && candidate.peak >= AMBIGUOUS_PEAK_RATIO * firstPeak) {
+      if (pendingSnap) {
         discardSnapSince(firstSnap.timeMs);
         listener.onRejectedAttempt?.({ ...firstSnap, kind: 'double_snap', reason });
       }
@@ -53,6 +62,7 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
     if (pendingSnap && candidate.timeMs >= windowStartMs && candidate.timeMs <= windowEndMs) {
       pendingSnap = null;
       windowEndMs = candidate.timeMs;
+      repeatEndMs = windowEndMs + REPEAT_WINDOW_MS;
       refractoryEndMs = candidate.timeMs + snap.minGapMs;
       listener.onGesture({ ...firstSnap, kind: 'double_snap' });
     } else {
@@ -61,8 +71,7 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
   }
 
   function listFailures(candidate: SnapCandidate, deviceId: string | null): RejectionReason[] {
-    const isRepeat =
-      previousSnap?.deviceId === deviceId && candidate.timeMs - windowEndMs <= REPEAT_WINDOW_MS;
+    const isRepeat = previousSnap?.deviceId === deviceId && candidate.timeMs <= repeatEndMs;
     // A repetition has no pose of its own; only the turn around its spike is checked.
     const pose = isRepeat ? { ...STILL_POSE, windUpDeg: candidate.pose.windUpDeg } : candidate.pose;
     return listSnapFailures({ ...candidate, pose }, context.getParameters().snap);
@@ -81,6 +90,7 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
     const onset = context.getOnset(candidate.onsetMs, candidate.pitchDeg);
     const reasons = listFailures(candidate, onset.deviceId);
     if (reasons.length > 0) {
+      if (isDisturbance(candidate)) repeatEndMs = -Infinity;
       reportRejection({ ...onset, timeMs }, reasons);
       return;
     }
@@ -90,6 +100,7 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
     firstPeak = candidate.peak;
     windowStartMs = timeMs + (doubleSnap.windowMinMs ?? 0);
     windowEndMs = timeMs + (doubleSnap.windowMaxMs ?? 0);
+    repeatEndMs = windowEndMs + REPEAT_WINDOW_MS;
     refractoryEndMs = Math.min(timeMs + snap.minGapMs, windowStartMs);
     if (context.isInstantSnapDevice(onset.deviceId)) {
       listener.onGesture({ ...previousSnap, kind: 'snap' });
@@ -122,6 +133,9 @@ export function createSnapRecognizer(context: RecognizerContext): SnapRecognizer
       listener.onGesture({ ...firstSnap, kind: 'snap' });
     },
     discardSnapSince,
+    ignoreSpikesBefore(endMs) {
+      refractoryEndMs = Math.max(refractoryEndMs, endMs);
+    },
     discardTouchSnap: () => discardSnapSince(latestTimeMs - TOUCH_LATENCY_MS),
     getPendingDeviceId: () => pendingSnap?.deviceId ?? null,
   };

@@ -8,8 +8,8 @@ import type { OrientationSample } from '../sensors/samples';
 import type { GestureOnset, PipelineConfig, PipelineListener } from './pipelineTypes';
 import { createSampleHistory } from './sampleHistory';
 
-/** Pointing gains nothing from more directions than a display has frames. */
-const MIN_ORIENTATION_INTERVAL_MS = 12;
+/** Pointing gains nothing from more directions than a 60 Hz display has frames. */
+const MIN_ORIENTATION_INTERVAL_MS = 16;
 
 interface TargetEntry {
   timeMs: number;

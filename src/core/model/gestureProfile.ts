@@ -7,13 +7,16 @@ const MAX_TEMPLATE_LENGTH = 64;
 
 export const templateVectorSchema = z.array(z.number().finite()).max(MAX_TEMPLATE_LENGTH);
 
-/** How much the arm moved before a gesture, weighted up for a weak gesture. Less is steadier. */
+/** How much the arm moved around a gesture, weighted up for a weak gesture. Less is steadier. */
 export const poseMotionSchema = z.object({
   /** The turn of the forearm axis from 400 to 100 ms before the onset. */
   turnDeg: z.number().finite().nonnegative(),
   /** The highest angular velocity in that interval. */
   angularVelocityRadPerS: z.number().finite().nonnegative(),
-  /** The highest level of the gesture's own signal before the onset, as a share of its peak. */
+  /**
+   * What accompanies the gesture, as a share of its peak: the snap signal before a snap, or the
+   * angular velocity about the two other axes at the end of a movement.
+   */
   noiseRatio: z.number().finite().nonnegative(),
   /** The turn between the pose and a movement's main stroke, or around a snap's peak. */
   windUpDeg: z.number().finite().nonnegative(),

@@ -15,7 +15,8 @@ import type { TrainingSample } from './trainingSample';
 const THRESHOLD_TO_MEDIAN_RATIO = 0.65;
 /** Eight samples understate a person's range, so the limits extend past the most extreme one. */
 const STROKE_SIZE_MARGIN = 1.2;
-const CORRELATION_MARGIN = 0.2;
+/** The limit on 1 − correlation, as a multiple of the largest one: about 2.5 times the angle. */
+const AXIS_ERROR_MARGIN = 6;
 
 function fitParameters(kind: MovementKind, movements: MovementFeatures[]): GestureParameters {
   const defaults = DEFAULT_PARAMETERS[kind];
@@ -42,7 +43,7 @@ function fitParameters(kind: MovementKind, movements: MovementFeatures[]): Gestu
     ),
     templateVector,
     minCorrelation: clamp(
-      Math.min(...correlations) - CORRELATION_MARGIN,
+      1 - AXIS_ERROR_MARGIN * (1 - Math.min(...correlations)),
       widest.minCorrelation,
       defaults.minCorrelation,
     ),

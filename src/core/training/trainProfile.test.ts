@@ -1,7 +1,8 @@
-import { createId } from '../../../test/factories';
+import { createId } from '../../../test/fixtures/factories';
 import { createPipelineFixture } from '../../../test/synthetic/pipelineFixture';
 import { recordTrainingSamples } from '../../../test/synthetic/syntheticTraining';
 import { systemClock } from '../clock';
+import { DEFAULT_PARAMETERS } from '../gestures/gestureParameters';
 import { type GestureProfile, gestureProfileSchema } from '../model/gestureProfile';
 import type { GestureKind } from '../model/trigger';
 import type { TrainingSample } from './trainingSample';
@@ -70,6 +71,12 @@ it('scores a movement by its leave-one-out recall', () => {
   const samples = recordTrainingSamples('rotate', (index) => ({ peakRadPerS: index < 2 ? 9 : 20 }));
 
   expect(trainValidProfile('rotate', samples).quality).toBe(6 / 8);
+});
+
+it('keeps the default axis tolerance for a person whose flicks are consistent', () => {
+  const profile = trainValidProfile('flick_up', recordTrainingSamples('flick_up'));
+
+  expect(profile.minCorrelation).toBe(DEFAULT_PARAMETERS.flick_up.minCorrelation);
 });
 
 it('reports too few samples', () => {
