@@ -3,7 +3,7 @@ export const training = {
   subtitle: '{{trainedCount}} of {{gestureCount}} gestures trained',
   intro: 'Gestures work untrained. Training fits them to you.',
   trainedOn: 'Trained {{date}}',
-  unreliable: 'May be unreliable · {{date}}',
+  unreliable: 'May be unreliable\n{{date}}',
   units: {
     acceleration: '{{value}} m/s²',
     window: '{{min}}–{{max}} ms',
@@ -13,7 +13,7 @@ export const training = {
     stepLabel: 'How to',
     start: 'Start recording',
     poseTip: 'Point straight ahead and hold still for a moment before each one.',
-    countTip: 'Do it {{sampleCount}} times, with a second’s pause in between.',
+    countTip: 'Do it {{sampleCount}} times, about a second apart.',
     snapCountTip:
       'Snap 10 times, about once a second. Then the watch asks for 10 other movements to ignore.',
     snap: {

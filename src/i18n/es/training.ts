@@ -5,7 +5,7 @@ export const training: typeof english = {
   subtitle: '{{trainedCount}} de {{gestureCount}} gestos entrenados',
   intro: 'Todos los gestos funcionan sin entrenar. Al entrenarlos se adaptan a cómo te mueves.',
   trainedOn: 'Entrenado: {{date}}',
-  unreliable: 'Puede fallar · {{date}}',
+  unreliable: 'Puede fallar\n{{date}}',
   units: {
     acceleration: '{{value}} m/s²',
     window: '{{min}}–{{max}} ms',

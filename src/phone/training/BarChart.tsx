@@ -35,11 +35,11 @@ export function BarChart({ groups, limits = [] }: BarChartProps): ReactElement {
     <View className="flex-row gap-5">
       {groups.map(({ label, values, isMuted }) => (
         <View key={label} className="flex-1 gap-2">
-          <View className="flex-row items-end justify-between gap-1" style={{ height }}>
+          <View className="flex-row justify-between gap-1" style={{ height }}>
             {values.map((value, index) => (
               <View
                 key={index}
-                className="h-full max-w-4 flex-1 justify-end rounded-full bg-surface-raised"
+                className="max-w-4 flex-1 justify-end rounded-full bg-surface-raised"
               >
                 {value !== null && (
                   <View
