@@ -42,8 +42,10 @@ test('snap training', async ({ simulator, capturePhone }) => {
   await capturePhone('training-recording');
 
   await recordGestures(simulator, 'snap', snaps.slice(7));
+  await simulator.performNonSnap();
+  // Only a spike from a steady pose has a bar, so weak snaps stand in for the other movements.
   for (const peakAcceleration of [8, 12, 6, 10, 13, 7, 11, 5, 12, 9]) {
-    await simulator.performNonSnap({ peakAcceleration }, 1_800);
+    await simulator.performGesture('snap', { peakAcceleration }, 2_000);
   }
   await phone.getByText('Quality').waitFor();
   await capturePhone('training-result-snap');
