@@ -45,7 +45,7 @@ test('snap training', async ({ simulator, capturePhone }) => {
   await simulator.performNonSnap();
   // Only a spike from a steady pose has a bar, so weak snaps stand in for the other movements.
   for (const peakAcceleration of [8, 12, 6, 10, 13, 7, 11, 5, 12, 9]) {
-    await simulator.performGesture('snap', { peakAcceleration }, 2_000);
+    await simulator.performGesture('snap', { peakAcceleration }, 2_500);
   }
   await phone.getByText('Quality').waitFor();
   await capturePhone('training-result-snap');
