@@ -20,7 +20,7 @@ export const capture = {
     },
     open_watch: {
       title: 'Open Tino on your watch',
-      message: 'Tino picks up here as soon as the watch app is open.',
+      message: 'You’ll continue from here as soon as the watch app is open.',
     },
     link_lost: {
       title: 'Connection to the watch lost',
@@ -36,7 +36,7 @@ export const capture = {
     },
     recording: {
       title: 'Hold still',
-      message: 'Keep pointing until the watch vibrates. Then it has the direction.',
+      message: 'Keep pointing. The watch vibrates when it has the direction.',
     },
     done: {
       title: 'Got it',

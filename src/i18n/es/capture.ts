@@ -25,7 +25,7 @@ export const capture: typeof english = {
       message: 'Seguirás desde aquí en cuanto la app del reloj esté abierta.',
     },
     link_lost: {
-      title: 'Se perdió la conexión con el reloj',
+      title: 'Sin conexión con el reloj',
       message: 'Acércalo al teléfono para seguir donde lo dejaste.',
     },
     lower_arm: {
@@ -38,7 +38,7 @@ export const capture: typeof english = {
     },
     recording: {
       title: 'No te muevas',
-      message: 'Sigue apuntando hasta que el reloj vibre: ya tendrá la dirección.',
+      message: 'Sigue apuntando. El reloj vibrará cuando tenga la dirección.',
     },
     done: {
       title: 'Ya está',
