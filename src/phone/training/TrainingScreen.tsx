@@ -26,11 +26,7 @@ export function TrainingScreen(): ReactElement {
     >
       <View className="flex-row flex-wrap gap-2">
         {GESTURE_KINDS.map((kind) => (
-          <GestureTile
-            key={kind}
-            kind={kind}
-            profile={profiles.find((profile) => profile.kind === kind)}
-          />
+          <GestureTile key={kind} kind={kind} profile={findProfile(profiles, kind)} />
         ))}
         <TrainingTile
           icon={
