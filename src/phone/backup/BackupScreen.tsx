@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EditorScreen } from '../../components/EditorScreen';
 import { EmptyState } from '../../components/EmptyState';
+import { InfoCard } from '../../components/InfoCard';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { countRecords } from '../../core/model/homeQueries';
 import { RecordCountGrid } from '../common/RecordCountGrid';
 import { resetToRooms } from '../common/resetToRooms';
 import { useHomeStore, usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
-import { BackupActionCard } from './BackupActionCard';
 import { RestoreFailureNotice } from './RestoreFailureNotice';
 import { RestoreSheet } from './RestoreSheet';
 import { shareBackup } from './shareBackup';
@@ -60,7 +60,7 @@ export function BackupScreen(): ReactElement {
     >
       {hasRecords ? (
         <>
-          <BackupActionCard
+          <InfoCard
             icon="share-outline"
             title={t('backup.save.heading')}
             description={t('backup.save.description')}
@@ -71,8 +71,8 @@ export function BackupScreen(): ReactElement {
               isLoading={shareStatus === 'sharing'}
               onPress={saveBackup}
             />
-          </BackupActionCard>
-          <BackupActionCard
+          </InfoCard>
+          <InfoCard
             icon="folder-open-outline"
             title={t('backup.restore.heading')}
             description={t('backup.restore.description')}
@@ -83,7 +83,7 @@ export function BackupScreen(): ReactElement {
               isLoading={restoreState.phase === 'reading'}
               onPress={pickBackup}
             />
-          </BackupActionCard>
+          </InfoCard>
           <SectionHeader title={t('backup.onThisPhone')} />
           <RecordCountGrid counts={countRecords(home)} />
         </>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
+import { CenteredSvg } from '../../components/CenteredSvg';
 import { createArcPath, createTicksPath } from '../../components/polarGeometry';
 import { MAX_DISPLAY_FONT_SCALE, Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -22,12 +23,7 @@ export function AngleDial({ label, valueText, markerDeg }: AngleDialProps): Reac
   const markerArc = { startDeg: markerDeg - MARKER_SWEEP_DEG / 2, sweepDeg: MARKER_SWEEP_DEG };
   return (
     <View accessible>
-      <Svg
-        aria-hidden
-        width={SIZE}
-        height={SIZE}
-        viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
-      >
+      <CenteredSvg radius={SIZE / 2}>
         <Circle r={RIM_RADIUS} fill={colors.surfaceRaised} stroke={colors.outlineStrong} />
         <Path d={createTicksPath(15, RIM_RADIUS, -4)} stroke={colors.outlineStrong} />
         <Path d={createTicksPath(90, RIM_RADIUS, -8)} stroke={colors.foregroundSubtle} />
@@ -38,7 +34,7 @@ export function AngleDial({ label, valueText, markerDeg }: AngleDialProps): Reac
           strokeWidth={6}
           strokeLinecap="round"
         />
-      </Svg>
+      </CenteredSvg>
       <View className="absolute inset-0 items-center justify-center">
         <Text variant="title" font="mono" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
           {valueText}

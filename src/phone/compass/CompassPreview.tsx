@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
+import { CenteredSvg } from '../../components/CenteredSvg';
 import { createArcPath, createSectorPath } from '../../components/polarGeometry';
 import { getZoneArc } from '../../core/home/zoneOverlaps';
 import type { Device } from '../../core/model/device';
@@ -17,18 +18,13 @@ export function CompassPreview({ devices }: { devices: readonly Device[] }): Rea
   const { colors } = useTheme();
   const enabledDevices = devices.filter((device) => device.enabled).slice(0, MAX_ZONE_COUNT);
   return (
-    <Svg
-      aria-hidden
-      width={SIZE}
-      height={SIZE}
-      viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
-    >
+    <CenteredSvg radius={SIZE / 2}>
       <Circle r={SIZE / 2 - 0.5} fill="none" stroke={colors.outlineStrong} />
       {enabledDevices.map((device) => (
         <PreviewZone key={device.id} device={device} />
       ))}
       <Circle r={2.5} fill={colors.foreground} />
-    </Svg>
+    </CenteredSvg>
   );
 }
 

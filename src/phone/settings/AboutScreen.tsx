@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { EditorScreen } from '../../components/EditorScreen';
-import { IconTile } from '../../components/IconTile';
+import { InfoCard } from '../../components/InfoCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { usePhoneRuntime } from '../runtime/PhoneRuntimeContext';
@@ -38,15 +37,12 @@ export function AboutScreen(): ReactElement {
 
       <SectionHeader title={t('settings.privacy.title')} />
       {PRIVACY_TOPICS.map(({ topic, icon }) => (
-        <Card key={topic} isPadded={false} className="flex-row gap-3 p-3.5">
-          <IconTile icon={icon} />
-          <View className="flex-1">
-            <Text font="medium">{t(`settings.privacy.${topic}.title`)}</Text>
-            <Text variant="label" tone="muted">
-              {t(`settings.privacy.${topic}.message`)}
-            </Text>
-          </View>
-        </Card>
+        <InfoCard
+          key={topic}
+          icon={icon}
+          title={t(`settings.privacy.${topic}.title`)}
+          description={t(`settings.privacy.${topic}.message`)}
+        />
       ))}
       <Text variant="caption" tone="subtle" className="px-4 pt-3 text-center">
         {t('settings.about.disclaimer')}

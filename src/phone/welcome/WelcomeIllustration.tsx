@@ -1,4 +1,4 @@
-import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -6,8 +6,9 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { CenteredSvg } from '../../components/CenteredSvg';
 import { Icon } from '../../components/Icon';
 import { createArcPath } from '../../components/polarGeometry';
 import { PolarView } from '../../components/PolarView';
@@ -143,14 +144,5 @@ function AnimatedLayer(): ReactElement {
         <Icon name="bulb-outline" size={42} color={LAMP.outlineColor} />
       </PolarView>
     </>
-  );
-}
-
-function CenteredSvg({ radius, children }: { radius: number; children: ReactNode }): ReactElement {
-  const size = 2 * radius;
-  return (
-    <Svg width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
-      {children}
-    </Svg>
   );
 }

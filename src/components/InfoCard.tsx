@@ -1,24 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
-interface BackupActionCardProps {
+interface InfoCardProps {
   icon: IconName;
   title: string;
   description: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-export function BackupActionCard({
-  icon,
-  title,
-  description,
-  children,
-}: BackupActionCardProps): ReactElement {
+export function InfoCard({ icon, title, description, children }: InfoCardProps): ReactElement {
   return (
     <Card className="gap-3">
       <View className="flex-row gap-3">
