@@ -1,4 +1,4 @@
-import { clamp } from '../core/clamp';
+import { clampNumber } from '../core/clampNumber';
 
 export interface SliderRange {
   min: number;
@@ -15,7 +15,7 @@ export function constrainToRange(value: number, range: SliderRange): number {
   const offset = Math.round((value - min) / step) * step;
   const constrainedOffset = isCircular
     ? ((offset % period) + period) % period
-    : clamp(offset, 0, max - min);
+    : clampNumber(offset, 0, max - min);
   // toFixed removes the binary rounding error of a fractional step such as 0.1.
   return Number((min + constrainedOffset).toFixed(6));
 }

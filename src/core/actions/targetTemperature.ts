@@ -1,4 +1,4 @@
-import { clamp } from '../clamp';
+import { clampNumber } from '../clampNumber';
 import { getNumberAttribute } from '../hub/entityAttributes';
 import type { HubEntity } from '../hub/hubEntity';
 import type { ServiceAction } from '../model/actionMapping';
@@ -63,7 +63,7 @@ export function roundTemperature(
 ): number {
   // toFixed removes the floating-point error of increments such as 0.1.
   const rounded = Number((Math.round(temperature / increment) * increment).toFixed(2));
-  return clamp(rounded, min, max);
+  return clampNumber(rounded, min, max);
 }
 
 /** Moves target by step, and by at least one increment. A range keeps its width at a limit. */
@@ -78,7 +78,7 @@ export function addTemperatureStep(
   }
 
   const { target_temp_low: low, target_temp_high: high } = target;
-  const rangeOffset = clamp(offset, limits.min - low, limits.max - high);
+  const rangeOffset = clampNumber(offset, limits.min - low, limits.max - high);
   return {
     target_temp_low: roundTemperature(low + rangeOffset, limits),
     target_temp_high: roundTemperature(high + rangeOffset, limits),

@@ -1,4 +1,4 @@
-import { clamp } from '../clamp';
+import { clampNumber } from '../clampNumber';
 import type { PoseMotion } from '../model/gestureProfile';
 import type { MovementKind } from '../model/trigger';
 import type { ForearmAxisSign } from '../sensors/samples';
@@ -123,7 +123,7 @@ function measureResidualRadPerS(velocities: ArmVelocity[], { kind, endMs }: Move
  */
 function getPoseWeight({ kind, firstPeakRadPerS }: Movement): number {
   if (kind !== 'rotate') return 1;
-  return clamp((DISTINCT_ROTATION_RAD_PER_S / firstPeakRadPerS) ** 3, 1, MAX_POSE_WEIGHT);
+  return clampNumber((DISTINCT_ROTATION_RAD_PER_S / firstPeakRadPerS) ** 3, 1, MAX_POSE_WEIGHT);
 }
 
 /** Returns the features of movement, or null when its pose is unknown. */

@@ -1,4 +1,4 @@
-import { clamp } from '../clamp';
+import { clampNumber } from '../clampNumber';
 import type { RejectionReason } from '../gestures/pipelineTypes';
 import type { PracticeAttempt } from '../link/captureMessages';
 import type { Device } from '../model/device';
@@ -24,7 +24,7 @@ function measureZoneMiss(device: Device, { headingDeg, pitchDeg }: Direction): Z
   const { name: deviceName, bearingDeg, isOverhead } = device;
   const turnDeg = isOverhead || bearingDeg === null ? 0 : getSignedAngleDeg(bearingDeg, headingDeg);
   const horizontalMissDeg = Math.abs(turnDeg) - device.zoneWidthDeg / 2;
-  const verticalMissDeg = pitchDeg - clamp(pitchDeg, device.pitchMinDeg, device.pitchMaxDeg);
+  const verticalMissDeg = pitchDeg - clampNumber(pitchDeg, device.pitchMinDeg, device.pitchMaxDeg);
 
   if (horizontalMissDeg > Math.abs(verticalMissDeg)) {
     return { deviceName, side: turnDeg < 0 ? 'left' : 'right', angleDeg: horizontalMissDeg };

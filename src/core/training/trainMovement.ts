@@ -1,6 +1,6 @@
 import { median } from 'simple-statistics';
 
-import { clamp } from '../clamp';
+import { clampNumber } from '../clampNumber';
 import { DEFAULT_PARAMETERS, type GestureParameters } from '../gestures/gestureParameters';
 import type { MovementFeatures } from '../gestures/movementCandidate';
 import { listMovementFailures } from '../gestures/movementConditions';
@@ -32,7 +32,7 @@ function fitParameters(kind: MovementKind, movements: MovementFeatures[]): Gestu
       THRESHOLD_TO_MEDIAN_RATIO * median(peaksRadPerS),
       widest.angularVelocityThresholdRadPerS,
     ),
-    maxAngleDeg: clamp(
+    maxAngleDeg: clampNumber(
       STROKE_SIZE_MARGIN * Math.max(...anglesDeg),
       defaults.maxAngleDeg,
       widest.maxAngleDeg,
@@ -42,7 +42,7 @@ function fitParameters(kind: MovementKind, movements: MovementFeatures[]): Gestu
       defaults.windowMaxMs ?? 0,
     ),
     templateVector,
-    minCorrelation: clamp(
+    minCorrelation: clampNumber(
       1 - AXIS_ERROR_MARGIN * (1 - Math.min(...correlations)),
       widest.minCorrelation,
       defaults.minCorrelation,

@@ -1,5 +1,5 @@
 import { getHeadingDeg, getPoint, type Point } from '../../components/polarGeometry';
-import { clamp } from '../../core/clamp';
+import { clampNumber } from '../../core/clampNumber';
 import type { Device } from '../../core/model/device';
 import { MAX_ZONE_WIDTH_DEG, MIN_ZONE_WIDTH_DEG, type Zone } from '../../core/model/zone';
 import { getAngularDistanceDeg, roundBearingDeg } from '../../core/pointing/angles';
@@ -41,7 +41,7 @@ export function getDraggedZone(
   if (handle === 'node') return { ...zone, bearingDeg: roundBearingDeg(headingDeg) };
 
   const widthDeg = Math.round(2 * getAngularDistanceDeg(headingDeg, zone.bearingDeg ?? 0));
-  return { ...zone, zoneWidthDeg: clamp(widthDeg, MIN_ZONE_WIDTH_DEG, MAX_ZONE_WIDTH_DEG) };
+  return { ...zone, zoneWidthDeg: clampNumber(widthDeg, MIN_ZONE_WIDTH_DEG, MAX_ZONE_WIDTH_DEG) };
 }
 
 /** Returns the field of zone that handle sets. */

@@ -1,4 +1,4 @@
-import { clamp } from '../../clamp';
+import { clampNumber } from '../../clampNumber';
 import { getNumberAttribute, getStringListAttribute, isDimmable } from '../../hub/entityAttributes';
 import type { HubEntity } from '../../hub/hubEntity';
 import { definePercentParameter, type NumberParameter } from './actionParameter';
@@ -30,7 +30,7 @@ function defineColorTemperatureParameter(entity: HubEntity): NumberParameter {
     min,
     max,
     increment: KELVIN_INCREMENT,
-    defaultValue: clamp(WARM_WHITE_KELVIN, min, max),
+    defaultValue: clampNumber(WARM_WHITE_KELVIN, min, max),
     displayFactor: 1,
   };
 }

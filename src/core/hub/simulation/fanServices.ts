@@ -1,4 +1,4 @@
-import { clamp } from '../../clamp';
+import { clampNumber } from '../../clampNumber';
 import { ENTITY_FEATURES, getNumberAttribute, hasFeatures } from '../entityAttributes';
 import type { HubEntity } from '../hubEntity';
 import {
@@ -14,7 +14,7 @@ const FEATURES = ENTITY_FEATURES.fan;
 const TURN_ON_SPEED_PCT = 50;
 
 function setFanSpeed(fan: HubEntity, speedPct: number): EntityUpdate {
-  const percentage = Math.round(clamp(speedPct, 0, 100));
+  const percentage = Math.round(clampNumber(speedPct, 0, 100));
   return {
     state: percentage === 0 ? 'off' : 'on',
     attributes: hasFeatures(fan, FEATURES.setSpeed) ? { percentage } : {},

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { clamp } from '../../clamp';
+import { clampNumber } from '../../clampNumber';
 import { getNumberAttribute, isDimmable } from '../entityAttributes';
 import type { HubEntity } from '../hubEntity';
 import {
@@ -55,7 +55,9 @@ function getRequestedBrightness(light: HubEntity, data: TurnOnData): number {
 function turnOnLight(light: HubEntity, data: TurnOnData): EntityUpdate {
   if (!isDimmable(light)) return { state: 'on' };
 
-  const brightness = Math.round(clamp(getRequestedBrightness(light, data), 0, MAX_BRIGHTNESS));
+  const brightness = Math.round(
+    clampNumber(getRequestedBrightness(light, data), 0, MAX_BRIGHTNESS),
+  );
   if (brightness === 0) return turnOffLight(light);
 
   const { color_temp_kelvin } = data;

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { clamp } from '../../clamp';
+import { clampNumber } from '../../clampNumber';
 import { ENTITY_FEATURES, getNumberAttribute, hasFeatures } from '../entityAttributes';
 import {
   defineService,
@@ -17,7 +17,7 @@ const VOLUME_STEP_PCT = 10;
 function defineVolumeStepService(stepPct: number): SimulatedService {
   const stepVolume = defineService({}, (player) => {
     const volumePct = Math.round((getNumberAttribute(player, 'volume_level') ?? 0) * 100);
-    return { attributes: { volume_level: clamp(volumePct + stepPct, 0, 100) / 100 } };
+    return { attributes: { volume_level: clampNumber(volumePct + stepPct, 0, 100) / 100 } };
   });
   return (player, data, timestamp) =>
     hasFeatures(player, FEATURES.volumeStep)
