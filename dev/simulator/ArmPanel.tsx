@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { GESTURE_KINDS } from '../../src/core/model/trigger';
 import type { Direction } from '../../src/core/model/zone';
-import { common } from '../../src/i18n/en/common';
 import { AimButtons } from './AimButtons';
 import type { Simulator } from './createSimulator';
 import { AngleField } from './fields';
+import { GestureButtons } from './GestureButtons';
 
 export function ArmPanel({ simulator }: { simulator: Simulator }): ReactElement {
-  const { arm, controlStore, appStore } = simulator;
+  const { controlStore, appStore } = simulator;
   const direction = useStore(controlStore, (controls) => controls.direction);
   const watch = useStore(appStore, (state) => state.watch);
 
@@ -40,18 +39,8 @@ export function ArmPanel({ simulator }: { simulator: Simulator }): ReactElement 
         onChange={(pitchDeg) => aimArm({ pitchDeg })}
       />
       <h2>Make a gesture</h2>
-      <div className="buttons">
-        {GESTURE_KINDS.map((kind) => (
-          <button key={kind} onClick={() => arm.performGesture(kind)}>
-            {common.triggers[kind]}
-          </button>
-        ))}
-        <button onClick={() => arm.performGesture('rotate', { rotationSign: -1 })}>
-          Rotate back
-        </button>
-        <button onClick={() => arm.performNonSnap()}>Other movement</button>
-      </div>
-      <p>These emit synthetic sensor samples. To tap, click the watch.</p>
+      <GestureButtons simulator={simulator} />
+      <p>These emit synthetic sensor samples. To tap or hold, use the watch itself.</p>
     </section>
   );
 }

@@ -36,6 +36,8 @@ export interface Simulator extends Pick<WatchServices, 'sensors' | 'network'> {
   clock: PausableClock;
   link: FakeWatchLink;
   watchLifecycle: WatchServices['lifecycle'];
+  /** Queues the turn to the panel's direction, so that a gesture queued next follows it. */
+  queuePendingTurn(): void;
   recordVibration(patternMs: number[]): void;
   seedApps(seed: AppSeed): Promise<void>;
 }
@@ -74,14 +76,16 @@ export function createSimulator(initialControls: Controls): Simulator {
   controlStore.subscribe(applyControls);
 
   let aimedDirection = initialControls.direction;
+  function queuePendingTurn(): void {
+    const { direction } = controlStore.getState();
+    if (direction !== aimedDirection) arm.aimAt(direction);
+    aimedDirection = direction;
+  }
+
   let batchTimeMs = clock.getTimeMs();
   setInterval(() => {
     // A dragged slider changes faster than the arm turns, so only the latest direction is queued.
-    const { direction } = controlStore.getState();
-    if (direction !== aimedDirection && arm.getQueuedDurationMs() === 0) {
-      aimedDirection = direction;
-      arm.aimAt(direction);
-    }
+    if (arm.getQueuedDurationMs() === 0) queuePendingTurn();
     const elapsedMs = clock.getTimeMs() - batchTimeMs;
     batchTimeMs += elapsedMs;
     arm.advance(Math.min(elapsedMs, MAX_SENSOR_BATCH_MS), sensors.input);
@@ -96,6 +100,7 @@ export function createSimulator(initialControls: Controls): Simulator {
     sensors,
     network,
     watchLifecycle,
+    queuePendingTurn,
     recordVibration: (patternMs) =>
       appStore.setState((state) => ({
         vibrationPulseCounts: [...state.vibrationPulseCounts, patternMs.length / 2],

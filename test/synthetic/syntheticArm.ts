@@ -62,7 +62,8 @@ interface SampleStream {
   emitSample(timeMs: number, sink: SensorSink): void;
 }
 
-const PAUSE_AFTER_AIM_MS = 500;
+/** A short turn ends with a jolt, which must lie before the quiet period that a snap needs. */
+const PAUSE_AFTER_AIM_MS = 750;
 /** Separates a gesture from one that is still in progress when it is queued. */
 const PAUSE_BETWEEN_GESTURES_MS = 700;
 const ACCELERATION_NOISE = 0.08;
