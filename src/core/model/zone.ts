@@ -23,7 +23,7 @@ export function checkPitchOrder(
   zone: z.infer<typeof zoneFieldsSchema>,
   context: z.RefinementCtx,
 ): void {
-  if (zone.pitchMinDeg < zone.pitchMaxDeg) return;
+  if (hasValidPitchBand(zone)) return;
   context.addIssue({
     code: 'custom',
     message: 'pitchMinDeg must be less than pitchMaxDeg',

@@ -30,7 +30,7 @@ async function renderSheet(
 
 describe('the action list', () => {
   it('omits what the entity does not support', async () => {
-    const apps = await renderSheet('cover.garage_door');
+    await renderSheet('cover.garage_door');
 
     expect(screen.queryByRole('radio', { name: 'Set position' })).toBeNull();
   });

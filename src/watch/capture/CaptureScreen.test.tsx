@@ -96,7 +96,7 @@ describe('training', () => {
 });
 
 it('shows a gesture that practice has recognized', async () => {
-  const { watch, hub, performGesture } = await renderCapture({ mode: 'practice' });
+  const { watch, performGesture } = await renderCapture({ mode: 'practice' });
 
   await performGesture('snap');
 
@@ -104,7 +104,7 @@ it('shows a gesture that practice has recognized', async () => {
 });
 
 it('does not call the hub in practice', async () => {
-  const { watch, hub, performGesture } = await renderCapture({ mode: 'practice' });
+  const { hub, performGesture } = await renderCapture({ mode: 'practice' });
 
   await performGesture('snap');
 
