@@ -48,3 +48,12 @@ test('eight double snaps from the panel train a reliable window', async ({ simul
 
   await expect(simulator.phone.getByText('Tino has your rhythm')).toBeVisible();
 });
+
+test('the configured home loads after a hub fault was chosen', async ({ simulator, page }) => {
+  await simulator.openApps({ mode: 'none' });
+  simulator.hub.setFault('unauthorized');
+
+  await page.getByRole('button', { name: 'Load a configured home' }).click();
+
+  await expect(simulator.phone.getByText('3 rooms · 12 devices')).toBeVisible();
+});

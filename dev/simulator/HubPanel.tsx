@@ -1,4 +1,3 @@
-import axios from 'axios';
 import type { ReactElement } from 'react';
 
 import { summarizeEntity } from '../../src/core/actions/summarizeEntity';
@@ -8,6 +7,7 @@ import { createFormatters } from '../../src/i18n/createFormatters';
 import { createI18n } from '../../src/i18n/createI18n';
 import { FAKE_HUB_TOKEN, type HubFault } from '../fakeHub/fakeHubSettings';
 import { SelectField } from './fields';
+import { setHubFault } from './setHubFault';
 import { useFakeHubState } from './useFakeHubState';
 
 const FAULT_LABELS: Record<HubFault, string> = {
@@ -59,7 +59,7 @@ export function HubPanel({ hubUrl }: { hubUrl: string }): ReactElement {
         label="Fault"
         value={hubState?.fault ?? 'none'}
         optionLabels={FAULT_LABELS}
-        onChange={(fault) => axios.post(`${hubUrl}/control/fault`, { fault })}
+        onChange={(fault) => setHubFault(hubUrl, fault)}
       />
       {!entities && <p>Waiting for the fake hub…</p>}
       <ul className="entities">

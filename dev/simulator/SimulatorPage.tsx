@@ -7,6 +7,7 @@ import { PHONE_SIZES, WATCH_SIZES } from './controls';
 import type { Simulator } from './createSimulator';
 import { HardwarePanel } from './HardwarePanel';
 import { HubPanel } from './HubPanel';
+import { setHubFault } from './setHubFault';
 
 const VIBRATION_LABELS = ['', 'Vibrated once', 'Vibrated twice'];
 
@@ -15,6 +16,7 @@ export function SimulatorPage({ simulator }: { simulator: Simulator }): ReactEle
   const { phone, watch, vibrationPulseCounts } = useStore(simulator.appStore);
 
   async function loadConfiguredHome(): Promise<void> {
+    await setHubFault(controls.hubUrl, 'none');
     if (phone?.runtime.settingsStore.getState().settings.demoMode) phone.runtime.leaveDemoMode();
     await simulator.seedApps({ home: createConfiguredHome() });
     phone?.resetToRooms();
