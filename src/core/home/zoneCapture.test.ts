@@ -25,6 +25,14 @@ describe('centerZone', () => {
     expect(zone).toMatchObject({ pitchMinDeg: -30, pitchMaxDeg: -10 });
   });
 
+  it.each([-40, -20])('replaces the invalid pitch band [-20, %d]', (pitchMaxDeg) => {
+    const invalidZone = { ...DEFAULT_ZONE, pitchMinDeg: -20, pitchMaxDeg };
+
+    const zone = centerZone(invalidZone, { headingDeg: 0, pitchDeg: 10 });
+
+    expect(zone).toMatchObject({ pitchMinDeg: -20, pitchMaxDeg: 40 });
+  });
+
   it('restores the height of a band that a previous capture clamped', () => {
     const clampedZone = centerZone(DEFAULT_ZONE, { headingDeg: 0, pitchDeg: 85 });
 

@@ -18,9 +18,10 @@ export function hasReliableHeading({ pitchDeg }: Direction): boolean {
   return Math.abs(pitchDeg) <= MAX_RELIABLE_PITCH_DEG;
 }
 
-/** A band that a previous capture clamped gets the default height back. */
+/** A band that is invalid, or that a previous capture clamped, gets the default height back. */
 function getBandHeightDeg({ pitchMinDeg, pitchMaxDeg }: Zone): number {
   const heightDeg = pitchMaxDeg - pitchMinDeg;
+  if (heightDeg <= 0) return DEFAULT_BAND_HEIGHT_DEG;
   const isClamped = pitchMinDeg === -MAX_PITCH_DEG || pitchMaxDeg === MAX_PITCH_DEG;
   return isClamped ? Math.max(heightDeg, DEFAULT_BAND_HEIGHT_DEG) : heightDeg;
 }
