@@ -212,3 +212,20 @@ describe('the set-up step', () => {
     expect(screen.getByRole('tab', { name: 'Rooms' })).toBeSelected();
   });
 });
+
+it.each([
+  { kind: 'markup', name: '{{x}} <b>', expectedName: '{{x}} <b>' },
+  { kind: '90 characters and emoji', name: '💡 Lamp'.repeat(15), expectedName: /^💡 Lamp💡/ },
+])('shows an imported name with $kind in its room', async ({ name, expectedName }) => {
+  const apps = await renderImport({
+    hub: { entities: [createEntity({ name })] },
+    home: createHome(),
+    route: `/rooms/${ROOM_ID}`,
+  });
+  await apps.openRoute(`/import?roomId=${ROOM_ID}`);
+  pressCheckbox(name);
+
+  await pressButton(apps, 'Import 1 device');
+
+  expect(screen.getByText(expectedName)).toBeOnTheScreen();
+});
