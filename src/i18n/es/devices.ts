@@ -36,7 +36,7 @@ export const devices: typeof english = {
     noneHint: 'Sin habitación, el reloj no puede elegirlo',
   },
   overhead: {
-    caption: 'Se elige apuntando hacia arriba, mires adonde mires',
+    caption: 'Basta con apuntar hacia arriba',
     offerTitle: '¿{{name}} está en el techo?',
     offerMessage: 'La brújula no es fiable tan arriba. Tino puede guiarse solo por la inclinación.',
     accept: 'Usar solo la inclinación',

@@ -14,7 +14,7 @@ export const directions: typeof english = {
   },
   fit: {
     label: 'Ajustar zonas',
-    done: 'Zonas ajustadas',
+    done: 'Ya ajustadas',
   },
   step: {
     title: 'Apunta a {{name}}',
