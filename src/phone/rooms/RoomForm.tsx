@@ -8,6 +8,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Card } from '../../components/Card';
 import { RowContent } from '../../components/RowContent';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useHeaderDivider } from '../../components/useHeaderDivider';
 import type { Device } from '../../core/model/device';
 import { hasMapping, listRoomDevices } from '../../core/model/homeQueries';
 import { SCREEN_GUTTER } from '../../theme/tokens';
@@ -39,6 +40,7 @@ export function RoomForm({
 }: RoomFormProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Device>>(null);
+  const { dividerClassName, onScroll } = useHeaderDivider();
   const liveHeadingDeg = useSharedValue<number | null>(null);
   const selection = useSelectedPosition(draft.home, roomId);
   const { positionId } = selection;
@@ -96,23 +98,26 @@ export function RoomForm({
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={devices}
-      keyExtractor={(device) => device.id}
-      renderItem={({ item: device }) => (
-        <RoomDeviceRow
-          device={device}
-          roomDevices={devices}
-          hasActions={hasMapping(draft.home.mappings, device.id)}
-          onPress={() => openAtPosition(`/devices/${device.id}`)}
-        />
-      )}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER }}
-    />
+    <View className={`flex-1 ${dividerClassName}`}>
+      <FlashList
+        ref={listRef}
+        data={devices}
+        keyExtractor={(device) => device.id}
+        renderItem={({ item: device }) => (
+          <RoomDeviceRow
+            device={device}
+            roomDevices={devices}
+            hasActions={hasMapping(draft.home.mappings, device.id)}
+            onPress={() => openAtPosition(`/devices/${device.id}`)}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onScroll={onScroll}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER }}
+      />
+    </View>
   );
 }
