@@ -56,3 +56,13 @@ test('a room with devices', async ({ simulator, capturePhone }) => {
   await simulator.clickButton('Delete Door');
   await capturePhone('room-delete-position');
 });
+
+test('devices without actions', async ({ simulator, capturePhone, captureWatch }) => {
+  await simulator.openApps({ home: { ...VARIED_HOME, mappings: [] }, route: `/rooms/${ROOM_ID}` });
+  await simulator.phone.getByRole('button', { name: 'Add devices' }).scrollIntoViewIfNeeded();
+  await capturePhone('room-no-actions');
+
+  await simulator.aimAt({ headingDeg: 55 });
+  await simulator.watch.getByText('No actions yet').waitFor();
+  await captureWatch('live-no-actions');
+});
