@@ -7,5 +7,6 @@ export default defineConfig({
   testDir: '.',
   testMatch: '*.shots.ts',
   timeout: 600_000,
+  workers: '75%',
   use: { ...baseConfig.use, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2) },
 });

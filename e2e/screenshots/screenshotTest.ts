@@ -88,7 +88,7 @@ async function captureVariants(simulator: SimulatorDriver, appName: AppName, sta
       path: path.join(OUTPUT_DIRECTORY, variant.name, `${stateName}.png`),
       clip: (await simulator.page.locator(frameSelector).boundingBox())!,
     });
-    if (!process.env.SKIP_AXE && AUDITED_VARIANT_NAMES.includes(variant.name)) {
+    if (AUDITED_VARIANT_NAMES.includes(variant.name)) {
       const violations = await listSeriousViolations(simulator, frameSelector);
       expect.soft(violations, `axe: ${variant.name}/${stateName}`).toEqual([]);
     }

@@ -6,7 +6,6 @@ const COLD_BUILD_TIMEOUT_MS = 600_000;
 
 /** Opens the simulator once, so that no test's timeout includes Metro's first build. */
 export default async function buildBundles({ projects }: FullConfig) {
-  if (process.env.SKIP_BUNDLE_BUILD) return;
   const { baseURL, launchOptions } = projects[0].use;
   const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage({ baseURL });
