@@ -88,7 +88,7 @@ export function createSimulator(initialControls: Controls): Simulator {
     if (arm.getQueuedDurationMs() === 0) queuePendingTurn();
     const elapsedMs = clock.getTimeMs() - batchTimeMs;
     batchTimeMs += elapsedMs;
-    arm.advance(Math.min(elapsedMs, MAX_SENSOR_BATCH_MS), sensors.input);
+    arm.emitSamples(Math.min(elapsedMs, MAX_SENSOR_BATCH_MS), sensors.input);
   }, SENSOR_BATCH_INTERVAL_MS);
 
   return {

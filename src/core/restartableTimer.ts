@@ -2,17 +2,17 @@ import type { CancelTimer, Clock } from './clock';
 
 interface RestartableTimer {
   /** Replaces the pending callback, if any. */
-  start(callback: () => void, delayMs: number): void;
-  cancel(): void;
+  startTimer(callback: () => void, delayMs: number): void;
+  cancelTimer(): void;
 }
 
 export function createRestartableTimer(clock: Clock): RestartableTimer {
   let cancelTimer: CancelTimer | null = null;
   return {
-    start(callback, delayMs) {
+    startTimer(callback, delayMs) {
       cancelTimer?.();
       cancelTimer = clock.startTimer(callback, delayMs);
     },
-    cancel: () => cancelTimer?.(),
+    cancelTimer: () => cancelTimer?.(),
   };
 }

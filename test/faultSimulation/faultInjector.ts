@@ -35,7 +35,7 @@ export function createFaultInjector(apps: LinkedRuntimes, getRandom: () => numbe
   }
 
   function restartWatch(): void {
-    watch.restart();
+    watch.restartProcess();
     watch.runtime.setActive(true);
   }
 
@@ -47,7 +47,7 @@ export function createFaultInjector(apps: LinkedRuntimes, getRandom: () => numbe
     [0.15, () => watch.services.network.setConnected(isSelected(0.5))],
     [0.1, () => apps.renameRoom(`Room ${drawInteger(1_000)}`)],
     [0.05, sendTruncatedPayload],
-    [0.08, phone.restart],
+    [0.08, phone.restartProcess],
     [0.02, restartWatch],
     [0.01, reconnectHub],
     [0.02, () => (phone.faults.remainingWriteCount = drawInteger(3))],
@@ -62,7 +62,7 @@ export function createFaultInjector(apps: LinkedRuntimes, getRandom: () => numbe
 
     /** Schedules the faults of the next durationMs. */
     scheduleFaults(durationMs: number) {
-      if (!phone.isAlive()) phone.restart();
+      if (!phone.isAlive()) phone.restartProcess();
       for (const { faults } of [phone, watch]) {
         const isDiskFull = isSelected(0.01);
         // Without a writable outbox, a killed watch would lose its undelivered log entries.
@@ -80,7 +80,7 @@ export function createFaultInjector(apps: LinkedRuntimes, getRandom: () => numbe
       hub.setFault({});
       await clock.advanceTime(2 * LATE_DELAY_MS);
       [phone, watch].forEach(({ faults }) => Object.assign(faults, NO_PROCESS_FAULTS));
-      if (!phone.isAlive()) phone.restart();
+      if (!phone.isAlive()) phone.restartProcess();
       link.setPeerState('out_of_reach');
       link.setPeerState('reachable');
       await apps.settleMessages();

@@ -43,7 +43,7 @@ async function renderSystem(appNames: ('phone' | 'watch')[], options: RenderOpti
       const batchMs = Math.min(remainingMs, SENSOR_BATCH_MS);
       remainingMs -= batchMs;
       await act(async () => {
-        arm.advance(batchMs, watchServices.sensors.input);
+        arm.emitSamples(batchMs, watchServices.sensors.input);
         await jest.advanceTimersByTimeAsync(batchMs);
       });
     } while (remainingMs > 0);

@@ -39,7 +39,7 @@ export async function startHttpSystem({ home, hubOptions, route = 'direct' }: Ht
     createFakePhoneServices({ watchLink: link.phoneEnd, createHubClient: createHttpHubClient }),
   );
   const session = createLiveSession(watchRuntime);
-  const stopSession = session.start();
+  const stopSession = session.startSession();
   await seedPhone(phoneRuntime, { home }, { baseUrl: hub.baseUrl, token: hub.token });
   seedWatch(watchRuntime, {});
   await waitUntil(
@@ -50,7 +50,7 @@ export async function startHttpSystem({ home, hubOptions, route = 'direct' }: Ht
   );
 
   const arm = createSyntheticArm({ direction: { headingDeg: ARM_HEADING_DEG, pitchDeg: 0 } });
-  arm.advance(HOLD_MS, watchServices.sensors.input);
+  arm.emitSamples(HOLD_MS, watchServices.sensors.input);
   const listLogEntries = () => phoneRuntime.activityStore.getState().entries;
 
   return {
@@ -61,7 +61,7 @@ export async function startHttpSystem({ home, hubOptions, route = 'direct' }: Ht
     /** Emits the gesture's samples at once, so consecutive actions overlap in real time. */
     performGesture(kind: GestureKind) {
       arm.performGesture(kind);
-      arm.advance(arm.getQueuedDurationMs() + HOLD_MS, watchServices.sensors.input);
+      arm.emitSamples(arm.getQueuedDurationMs() + HOLD_MS, watchServices.sensors.input);
     },
     waitForLogEntries: (entryCount: number) =>
       waitUntil(`${entryCount} actions are logged`, () => listLogEntries().length >= entryCount),

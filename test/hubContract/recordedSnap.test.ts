@@ -30,7 +30,7 @@ const phoneServices = createFakePhoneServices({ ...serviceOptions, watchLink: li
 const watchServices = createFakeWatchServices({ ...serviceOptions, watchLink: link.watchEnd });
 const phoneRuntime = createPhoneRuntime(phoneServices);
 const watchRuntime = createWatchRuntime(watchServices);
-const stopLiveSession = createLiveSession(watchRuntime).start();
+const stopLiveSession = createLiveSession(watchRuntime).startSession();
 
 /** Returns the clip's acceleration less its gravity, which is the median of each axis. */
 function readLinearAccelerations() {
@@ -50,8 +50,8 @@ function replaySnapAtLamp(sink: SensorSink) {
   const direction = { headingDeg: LAMP_BEARING_DEG, pitchDeg: 0 };
   const arm = createSyntheticArm({ sampleRateHz: CLIP_SAMPLE_RATE_HZ, direction });
   const pendingAccelerations = readLinearAccelerations();
-  arm.advance(1_000, sink);
-  arm.advance(1_500, {
+  arm.emitSamples(1_000, sink);
+  arm.emitSamples(1_500, {
     ...sink,
     addAcceleration(sample) {
       const acceleration = addVectors(sample, pendingAccelerations.shift() ?? ZERO_VECTOR);

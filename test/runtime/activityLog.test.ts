@@ -38,7 +38,7 @@ it('has an entry for a test on the phone', async () => {
 it('receives the entries of a watch that was out of reach and has restarted', async () => {
   apps.link.setPeerState('out_of_reach');
   await apps.performAction();
-  apps.watch.restart();
+  apps.watch.restartProcess();
 
   await reconnectWatch();
 

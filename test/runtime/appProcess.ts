@@ -96,12 +96,12 @@ export function createAppProcess<
     faults,
     runtime: startRuntime(),
     isAlive: () => lifetime.isAlive,
-    kill() {
+    killProcess() {
       lifetime.isAlive = false;
       appProcess.runtime.dispose();
     },
-    restart() {
-      appProcess.kill();
+    restartProcess() {
+      appProcess.killProcess();
       lifetime = { isAlive: true };
       faults.remainingWriteCount = Infinity;
       appProcess.runtime = startRuntime();

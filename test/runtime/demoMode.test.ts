@@ -40,7 +40,7 @@ describe('an action on the watch', () => {
 
   it('is simulated after a restart out of reach', async () => {
     apps.link.setPeerState('out_of_reach');
-    apps.watch.restart();
+    apps.watch.restartProcess();
 
     expect((await apps.performAction()).result).toBe('demo');
   });
@@ -74,7 +74,7 @@ describe('the demo entities', () => {
   it('keep their state over a restart', async () => {
     await apps.performAction();
 
-    apps.phone.restart();
+    apps.phone.restartProcess();
 
     expect(getLampEntity()?.state).toBe('on');
   });

@@ -26,8 +26,8 @@ describe('a reinstalled phone', () => {
   });
 
   it('does not interrupt direct actions, also after both apps restart', async () => {
-    apps.phone.restart();
-    apps.watch.restart();
+    apps.phone.restartProcess();
+    apps.watch.restartProcess();
     apps.watch.runtime.setActive(true);
     await apps.settleMessages();
 
@@ -146,7 +146,7 @@ it('does not recover a home from a watch in demo mode', async () => {
 
 it('recovers a corrupt home from the watch once the user archives it', async () => {
   apps.phone.services.storage.setString('home', '{');
-  apps.phone.restart();
+  apps.phone.restartProcess();
 
   apps.phone.runtime.storageStore.getState().archiveUnreadableData();
   await apps.settleMessages();

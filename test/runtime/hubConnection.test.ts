@@ -76,7 +76,7 @@ describe('connectHub', () => {
       void getHub().connectHub(OTHER_CREDENTIALS);
       await apps.settleMessages();
 
-      apps.phone.restart();
+      apps.phone.restartProcess();
       await apps.phone.runtime.entityStore.getState().loadEntities();
 
       expect(getHub().needsToken).toBe(false);
@@ -122,7 +122,7 @@ describe.each([
   it('makes the phone ask for the token', async () => {
     breakKeystore(apps.phone);
 
-    apps.phone.restart();
+    apps.phone.restartProcess();
     await apps.settleMessages();
 
     expect(getHub().needsToken).toBe(true);
@@ -131,7 +131,7 @@ describe.each([
   it('does not affect the home on the phone', async () => {
     breakKeystore(apps.phone);
 
-    apps.phone.restart();
+    apps.phone.restartProcess();
     await apps.settleMessages();
 
     expect(apps.getPhoneHome()).toEqual(HOME);
@@ -147,7 +147,7 @@ describe.each([
   it('makes the watch get the token from the phone again', async () => {
     breakKeystore(apps.watch);
 
-    apps.watch.restart();
+    apps.watch.restartProcess();
     apps.watch.runtime.setActive(true);
     await apps.settleMessages();
 
@@ -160,7 +160,7 @@ it('keeps the token of the watch when one keystore read fails', async () => {
   apps.link.setPeerState('out_of_reach');
   jest.spyOn(secureStorage, 'getSecret').mockRejectedValueOnce(new Error('simulated read failure'));
 
-  apps.watch.restart();
+  apps.watch.restartProcess();
   await apps.settleMessages();
 
   expect(secureStorage.secrets.size).toBe(1);

@@ -109,7 +109,7 @@ export function createLinkedRuntimes() {
     reinstallApp(app: typeof phone | typeof watch) {
       app.services.storage.values.clear();
       app.services.secureStorage.secrets.clear();
-      app.restart();
+      app.restartProcess();
     },
   };
 }

@@ -35,7 +35,7 @@ it('reports a call that the hub refused as failed', async () => {
 
 it('measures the clock offset first when the watch has just started', async () => {
   apps.setWatchClockOffset(-3 * HOUR_MS);
-  apps.watch.restart();
+  apps.watch.restartProcess();
 
   const outcome = await apps.performAction();
 
@@ -45,9 +45,9 @@ it('measures the clock offset first when the watch has just started', async () =
 it('succeeds when the watch has just started and the phone app needs 2 s to start', async () => {
   const readyTimeMs = apps.clock.getTimeMs() + 2_000;
   apps.setLinkFault(() => [Math.max(0, readyTimeMs - apps.clock.getTimeMs())]);
-  apps.phone.kill();
-  apps.clock.startTimer(apps.phone.restart, 2_000);
-  apps.watch.restart();
+  apps.phone.killProcess();
+  apps.clock.startTimer(apps.phone.restartProcess, 2_000);
+  apps.watch.restartProcess();
 
   const outcome = await apps.performAction();
 
@@ -56,7 +56,7 @@ it('succeeds when the watch has just started and the phone app needs 2 s to star
 
 it('restores the full timeout at the round trip after a delayed clock reply', async () => {
   apps.setDeliveryDelays('clock_reply', [3_000]);
-  apps.watch.restart();
+  apps.watch.restartProcess();
   apps.watch.runtime.setActive(true);
   await apps.clock.advanceTime(3_000);
   apps.hub.setFault({ replyDelayMs: 2_000 });
@@ -78,7 +78,7 @@ describe('a repeated request', () => {
 
   it('is dropped by a phone process that restarted in between', async () => {
     apps.setDeliveryDelays('relay_request', [0, 900]);
-    apps.clock.startTimer(apps.phone.restart, 500);
+    apps.clock.startTimer(apps.phone.restartProcess, 500);
 
     await apps.performAction();
 
@@ -97,7 +97,7 @@ describe('a repeated request', () => {
 describe.each([0, 7 * HOUR_MS, -7 * HOUR_MS])('with the watch clock %i ms ahead', (offsetMs) => {
   it('drops a request that arrives after the deadline', async () => {
     apps.setWatchClockOffset(offsetMs);
-    apps.watch.restart();
+    apps.watch.restartProcess();
     apps.setDeliveryDelays('relay_request', [HUB_TIMEOUT_MS + 1]);
 
     await apps.performAction();

@@ -93,7 +93,7 @@ describe('the route', () => {
   it('is direct after a restart with the phone out of reach', async () => {
     apps.link.setPeerState('out_of_reach');
 
-    apps.watch.restart();
+    apps.watch.restartProcess();
     apps.watch.runtime.setActive(true);
     await apps.settleMessages();
 
@@ -132,9 +132,9 @@ describe('the fallback route', () => {
   });
 
   it('is the hub when the watch has just started and the phone app does not answer', async () => {
-    apps.phone.kill();
+    apps.phone.killProcess();
     apps.hub.setFault({ replyDelayMs: 300 });
-    apps.watch.restart();
+    apps.watch.restartProcess();
     apps.watch.runtime.setActive(true);
     await apps.settleMessages();
 
@@ -193,7 +193,7 @@ describe('a temperature step after the route has changed from relay to direct', 
   });
 
   it('is direct when the phone did not answer the previous step', async () => {
-    apps.phone.kill();
+    apps.phone.killProcess();
     await apps.performAction(STEP_THERMOSTAT);
     apps.watch.services.network.setConnected(true);
     await apps.settleMessages();

@@ -52,8 +52,8 @@ describe('saving the home', () => {
 describe.each(UNREADABLE_DOCUMENTS)('a %s home on the phone', (cause, text) => {
   beforeEach(async () => {
     apps.phone.services.storage.setString('home', text);
-    apps.phone.restart();
-    apps.watch.restart();
+    apps.phone.restartProcess();
+    apps.watch.restartProcess();
     await apps.settleMessages();
   });
 
@@ -94,7 +94,7 @@ describe.each(UNREADABLE_DOCUMENTS)('a %s home on the phone', (cause, text) => {
 it('keeps the token while the stored connection is unreadable', async () => {
   apps.phone.services.storage.setString('hubConnection', '{"schemaVersion":2,"data":{}}');
 
-  apps.phone.restart();
+  apps.phone.restartProcess();
   await apps.settleMessages();
 
   expect(apps.phone.services.secureStorage.secrets.size).toBe(1);
@@ -103,7 +103,7 @@ it('keeps the token while the stored connection is unreadable', async () => {
 describe.each(UNREADABLE_DOCUMENTS)('a %s snapshot on the watch', (_cause, text) => {
   beforeEach(async () => {
     apps.watch.services.storage.setString('snapshot', text);
-    apps.watch.restart();
+    apps.watch.restartProcess();
     await apps.settleMessages();
   });
 

@@ -17,7 +17,7 @@ beforeEach(async () => {
     for (const [key, secret] of Object.entries(storedData[side].keystore)) {
       secureStorage.secrets.set(key, secret);
     }
-    apps[side].restart();
+    apps[side].restartProcess();
   }
   await apps.settleMessages();
 });

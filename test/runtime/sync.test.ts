@@ -73,11 +73,11 @@ describe('a save', () => {
   });
 
   it('reaches a watch app that missed it, at its next launch', async () => {
-    apps.watch.kill();
+    apps.watch.killProcess();
     apps.renameRoom('Kitchen');
     await apps.clock.advanceTime(ALL_ATTEMPTS_MS);
 
-    apps.watch.restart();
+    apps.watch.restartProcess();
     await apps.settleMessages();
 
     expect(getWatchRoomName()).toBe('Kitchen');
@@ -87,7 +87,7 @@ describe('a save', () => {
     apps.phone.faults.remainingWriteCount = 1;
     apps.renameRoom('Kitchen');
 
-    apps.phone.restart();
+    apps.phone.restartProcess();
     await apps.settleMessages();
 
     expect(getWatchRoomName()).toBe('Kitchen');
@@ -201,8 +201,8 @@ describe('an unreliable link', () => {
 
 describe('a launch', () => {
   it('transfers no snapshot when both devices are up to date', async () => {
-    apps.phone.restart();
-    apps.watch.restart();
+    apps.phone.restartProcess();
+    apps.watch.restartProcess();
     await apps.settleMessages();
 
     expect(apps.listPayloads('snapshot')).toEqual([]);
@@ -237,7 +237,7 @@ describe('a launch', () => {
   it('syncs a system language that changed while the app was closed', async () => {
     apps.phone.services.getSystemLocales = () => ['es-MX'];
 
-    apps.phone.restart();
+    apps.phone.restartProcess();
     await apps.settleMessages();
 
     expect(apps.getWatchSnapshot()?.language).toBe('es');

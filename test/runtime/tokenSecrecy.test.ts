@@ -44,7 +44,7 @@ beforeAll(async () => {
   const { baseUrl, token } = fakeHub;
   for (const device of devices) {
     device.services.createHubClient = createHttpHubClient;
-    device.restart();
+    device.restartProcess();
   }
   await getHub().connectHub({ baseUrl, token });
   apps.phone.runtime.homeStore.getState().updateHome(() => HOME);

@@ -31,8 +31,8 @@ describe.each([
   });
 
   it('neither device makes another request, even after a restart', async () => {
-    apps.phone.restart();
-    apps.watch.restart();
+    apps.phone.restartProcess();
+    apps.watch.restartProcess();
     apps.watch.runtime.setActive(true);
 
     await loadEntities();
@@ -75,7 +75,7 @@ it('tells the phone at the next contact about a 401 that the watch got out of re
   apps.link.setPeerState('out_of_reach');
   apps.hub.setFault({ errorCode: 'unauthorized' });
   await apps.performAction();
-  apps.watch.restart();
+  apps.watch.restartProcess();
 
   apps.link.setPeerState('reachable');
   await apps.settleMessages();

@@ -48,7 +48,7 @@ describe.each([
     apps.link.setPeerState('out_of_reach');
 
     await runWipe();
-    apps.phone.restart();
+    apps.phone.restartProcess();
 
     expect(hasPendingWipe()).toBe(true);
   });
@@ -66,7 +66,7 @@ describe.each([
   it('reaches the watch at the next contact', async () => {
     apps.link.setPeerState('out_of_reach');
     await runWipe();
-    apps.phone.restart();
+    apps.phone.restartProcess();
 
     apps.link.setPeerState('reachable');
     await apps.settleMessages();
@@ -91,7 +91,7 @@ describe.each([
 
     await runWipe();
     await apps.settleMessages();
-    apps.watch.restart();
+    apps.watch.restartProcess();
     await apps.clock.advanceTime(3_000);
 
     expect(countSecrets()).toBe(0);
@@ -117,7 +117,7 @@ describe.each([
     void runWipe();
     await apps.settleMessages();
 
-    apps.phone.restart();
+    apps.phone.restartProcess();
     await apps.settleMessages();
 
     expect(countSecrets()).toBe(0);
@@ -207,7 +207,7 @@ describe('Delete all data', () => {
       void apps.phone.runtime.deleteAllData();
       await apps.settleMessages();
 
-      apps.phone.restart();
+      apps.phone.restartProcess();
       await apps.settleMessages();
 
       expect(readAllStorage()).not.toMatch(USER_DATA_PATTERN);

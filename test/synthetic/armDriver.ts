@@ -13,7 +13,7 @@ export function createArmDriver(arm: SyntheticArm, clock: ManualClock, sink: Sen
   async function advanceTime(durationMs: number) {
     await clock.advanceTime(0);
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SENSOR_BATCH_MS) {
-      arm.advance(SENSOR_BATCH_MS, sink);
+      arm.emitSamples(SENSOR_BATCH_MS, sink);
       await clock.advanceTime(SENSOR_BATCH_MS);
     }
   }

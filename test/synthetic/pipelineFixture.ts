@@ -39,7 +39,7 @@ export function createPipelineFixture(
     onEngagementChange: (engagement) => engagements.push(engagement),
   });
   const arm = createSyntheticArm({ direction: { headingDeg: 90, pitchDeg: 0 }, ...armOptions });
-  arm.advance(1000, pipeline);
+  arm.emitSamples(1000, pipeline);
 
   return {
     config,
@@ -49,11 +49,11 @@ export function createPipelineFixture(
     rejections,
     firstSnaps,
     engagements,
-    advanceTime: (durationMs: number) => arm.advance(durationMs, pipeline),
+    advanceTime: (durationMs: number) => arm.emitSamples(durationMs, pipeline),
     /** Starts a gesture and advances to durationMs after its onset. */
     performGesture(kind: GestureKind, options: GestureOptions = {}, durationMs = 2000) {
       arm.performGesture(kind, options);
-      arm.advance(durationMs, pipeline);
+      arm.emitSamples(durationMs, pipeline);
     },
     listKinds: () => gestures.map(({ kind }) => kind),
   };

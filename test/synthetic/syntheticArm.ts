@@ -48,7 +48,7 @@ export interface SyntheticArm {
   /** Adds motions to those in progress, with startMs relative to the current time. */
   addMotions(motions: Motion[]): void;
   /** Emits the samples of the next durationMs. */
-  advance(durationMs: number, sink: SensorSink): void;
+  emitSamples(durationMs: number, sink: SensorSink): void;
   /** Returns the time until every queued motion has ended. */
   getQueuedDurationMs(): number;
   /** Returns the time on the sensor clock. */
@@ -190,7 +190,7 @@ export function createSyntheticArm({
     addMotions(newMotions) {
       queueMotions(newMotions, currentTimeMs);
     },
-    advance(durationMs, sink) {
+    emitSamples(durationMs, sink) {
       currentTimeMs += durationMs;
       for (let next = getNextStream(); next.nextTimeMs < currentTimeMs; next = getNextStream()) {
         const timeMs = next.nextTimeMs;

@@ -42,14 +42,14 @@ export function recordTrainingSamples(
     { kind, forearmAxisSign: armOptions.forearmAxisSign ?? 1, profiles: [] },
     { onSample: (sample) => samples.push(sample) },
   );
-  arm.advance(GESTURE_INTERVAL_MS, recorder);
+  arm.emitSamples(GESTURE_INTERVAL_MS, recorder);
   listTrainingPrompts(kind).forEach((prompt, promptIndex) => {
     if (isNonSnapPrompt(prompt)) {
       arm.performNonSnap(getOptions(promptIndex));
-      arm.advance(NON_SNAP_DURATION_MS, recorder);
+      arm.emitSamples(NON_SNAP_DURATION_MS, recorder);
     } else {
       arm.performGesture(prompt, getOptions(promptIndex));
-      arm.advance(GESTURE_INTERVAL_MS, recorder);
+      arm.emitSamples(GESTURE_INTERVAL_MS, recorder);
     }
   });
   return samples;

@@ -75,7 +75,7 @@ export function startCaptureClient(
 
   function sendRequest(): void {
     lastRequestTimeMs = clock.getTimeMs();
-    heartbeatTimer.start(sendRequest, HEARTBEAT_INTERVAL_MS);
+    heartbeatTimer.startTimer(sendRequest, HEARTBEAT_INTERVAL_MS);
     void messenger.sendMessage({
       type: 'capture_request',
       sessionId,
@@ -93,7 +93,7 @@ export function startCaptureClient(
 
   function restartProgressTimer(): void {
     lastProgressTimeMs = clock.getTimeMs();
-    progressTimer.start(() => setStatus('timed_out'), CAPTURE_TIMEOUT_MS);
+    progressTimer.startTimer(() => setStatus('timed_out'), CAPTURE_TIMEOUT_MS);
   }
 
   function setStatus(status: CaptureSessionStatus): void {
@@ -106,7 +106,7 @@ export function startCaptureClient(
   }
 
   function waitForReport(): void {
-    reportTimer.start(() => setStatus('open_watch'), REPORT_TIMEOUT_MS);
+    reportTimer.startTimer(() => setStatus('open_watch'), REPORT_TIMEOUT_MS);
   }
 
   function handlePeerStatus(): void {
@@ -117,8 +117,8 @@ export function startCaptureClient(
       sendRequest();
       return;
     }
-    reportTimer.cancel();
-    heartbeatTimer.cancel();
+    reportTimer.cancelTimer();
+    heartbeatTimer.cancelTimer();
     if (receivedSequenceNumber > 0) setStatus('link_lost');
     else setStatus(peerState === 'out_of_reach' ? 'unreachable' : 'no_watch');
   }
@@ -148,7 +148,7 @@ export function startCaptureClient(
   function endSession(verdict: CaptureVerdict): void {
     if (isEnded) return;
     isEnded = true;
-    [heartbeatTimer, reportTimer, progressTimer].forEach((timer) => timer.cancel());
+    [heartbeatTimer, reportTimer, progressTimer].forEach((timer) => timer.cancelTimer());
     subscriptions.forEach((unsubscribe) => unsubscribe());
     void messenger.sendMessage({ type: 'capture_end', sessionId, verdict });
   }

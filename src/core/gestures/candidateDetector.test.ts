@@ -83,10 +83,10 @@ it('neither adds nor loses a gesture among NaN, duplicate, late and lost samples
     fc.property(kindArbitrary, fc.nat(), (kind, seed) => {
       const { arm, pipeline, gestures } = createPipelineFixture();
       const faultySink = createFaultySink(pipeline, seed);
-      arm.advance(1000, faultySink);
+      arm.emitSamples(1000, faultySink);
 
       arm.performGesture(kind);
-      arm.advance(1000, faultySink);
+      arm.emitSamples(1000, faultySink);
 
       expect(gestures).toMatchObject([{ kind, deviceId: LAMP.id }]);
     }),
@@ -100,7 +100,7 @@ describe('a gap', () => {
   function createInterruptedFixture(kind: GestureKind, gapMs: number) {
     const fixture = createPipelineFixture();
     fixture.performGesture(kind, {}, 120);
-    fixture.arm.advance(
+    fixture.arm.emitSamples(
       gapMs,
       createMappedSink(fixture.pipeline, () => []),
     );
@@ -138,10 +138,10 @@ describe('a gap', () => {
 it('continues after the sensor clock restarts', () => {
   const { pipeline, gestures } = createPipelineFixture();
   const restartedArm = createSyntheticArm({ direction: { headingDeg: 90, pitchDeg: 0 } });
-  restartedArm.advance(500, pipeline);
+  restartedArm.emitSamples(500, pipeline);
 
   restartedArm.performGesture('snap');
-  restartedArm.advance(1000, pipeline);
+  restartedArm.emitSamples(1000, pipeline);
 
   expect(gestures).toMatchObject([{ kind: 'snap', deviceId: LAMP.id }]);
 });
@@ -160,7 +160,7 @@ it('ignores a knock while the gyroscope is stalled', () => {
   const { arm, pipeline, gestures } = createPipelineFixture();
 
   arm.performNonSnap({ peakAcceleration: 30 });
-  arm.advance(2000, { ...pipeline, addAngularVelocity() {} });
+  arm.emitSamples(2000, { ...pipeline, addAngularVelocity() {} });
 
   expect(gestures).toEqual([]);
 });
@@ -174,7 +174,7 @@ describe.each([
   function deliverBatches(arm: SyntheticArm, sink: SensorSink, batchMs: number) {
     for (let elapsedMs = 0; elapsedMs < 1200; elapsedMs += batchMs) {
       const batch = createRecordingBuffer(1);
-      arm.advance(batchMs, batch);
+      arm.emitSamples(batchMs, batch);
       for (const name of streamNames) {
         playRecording({ ...emptyRecording, [name]: batch.getRecording()[name] }, sink);
       }

@@ -99,7 +99,7 @@ export function createCandidateDetector(
   }
 
   function discardSpikes(): void {
-    spikeDetector.reset();
+    spikeDetector.resetState();
     pendingSpikes = [];
   }
 
@@ -110,19 +110,19 @@ export function createCandidateDetector(
   }
 
   function restartAcceleration(sample: VectorSample): void {
-    history.snapSignals.clear();
+    history.snapSignals.clearEntries();
     clearGravities();
     gravityCorrectionTimeMs = sample.timeMs;
-    filterX.reset(sample.x);
-    filterY.reset(sample.y);
-    filterZ.reset(sample.z);
-    gravityEstimator.reset(sample);
+    filterX.resetState(sample.x);
+    filterY.resetState(sample.y);
+    filterZ.resetState(sample.z);
+    gravityEstimator.resetState(sample);
     discardSpikes();
     listener.onGap();
   }
 
   function clearGravities(): void {
-    history.gravities.clear();
+    history.gravities.clearEntries();
     gravityEntryTimeMs = -Infinity;
   }
 
@@ -178,10 +178,10 @@ export function createCandidateDetector(
     const { timeMs, x, y, z } = sample;
     angularVelocityTimeMs = timeMs;
     if (intervalMs < 0 || intervalMs > MAX_SAMPLE_INTERVAL_MS) {
-      history.angularVelocities.clear();
+      history.angularVelocities.clearEntries();
       clearGravities();
-      flickDetector.reset();
-      rotationDetector.reset();
+      flickDetector.resetState();
+      rotationDetector.resetState();
       return;
     }
 

@@ -16,7 +16,7 @@ export interface FlickDetector {
   readonly pitchAxis: Readonly<PitchAxis>;
   addAngularVelocity(sample: VectorSample, intervalMs: number): void;
   getCurrentStroke(): Readonly<Stroke> | null;
-  reset(): void;
+  resetState(): void;
 }
 
 /** Finds strokes that raise or lower the forearm, at any wrist roll. gravity is read per sample. */
@@ -54,6 +54,6 @@ export function createFlickDetector(
       yawDeg = isSameStroke ? yawDeg + yawRadPerS * intervalMs * DEGREES_PER_MILLIRADIAN : 0;
     },
     getCurrentStroke: strokeDetector.getCurrentStroke,
-    reset: strokeDetector.reset,
+    resetState: strokeDetector.resetState,
   };
 }

@@ -69,11 +69,11 @@ it('reports the delivered sample rate', () => {
 });
 
 describe('a pending snap', () => {
-  it('is discarded by reset', () => {
+  it('is discarded by resetState', () => {
     const { pipeline, performGesture, advanceTime, listKinds } = createPipelineFixture();
     performGesture('snap', {}, 200);
 
-    pipeline.reset();
+    pipeline.resetState();
     advanceTime(1000);
 
     expect(listKinds()).toEqual([]);
@@ -86,7 +86,7 @@ describe('a pending snap', () => {
     const { pipeline, config, performGesture, advanceTime, listKinds } = createPipelineFixture();
     performGesture('snap', {}, 200);
 
-    pipeline.configure({ ...config, devices });
+    pipeline.setConfig({ ...config, devices });
     advanceTime(1000);
 
     expect(listKinds()).toEqual(expectedKinds);

@@ -70,30 +70,30 @@ export function createGesturePipeline(
     movementRecognizer = createMovementRecognizer(context, handleMovement);
   }
 
-  function reset(): void {
+  function resetState(): void {
     candidateDetector = createCandidateDetector(config.forearmAxisSign, candidateListener);
     resetRecognizers();
-    targetTracker.reset();
+    targetTracker.resetState();
   }
 
   return {
     addAcceleration: (sample) => candidateDetector.addAcceleration(sample),
     addAngularVelocity: (sample) => candidateDetector.addAngularVelocity(sample),
     addOrientation: targetTracker.addOrientation,
-    configure(nextConfig) {
+    setConfig(nextConfig) {
       const hasAxisChanged = nextConfig.forearmAxisSign !== config.forearmAxisSign;
       config = nextConfig;
       parameters = resolveParameters(config.profiles);
-      targetTracker.configure(config);
+      targetTracker.setConfig(config);
       const pendingDeviceId = snapRecognizer.getPendingDeviceId();
-      if (hasAxisChanged) reset();
+      if (hasAxisChanged) resetState();
       else if (pendingDeviceId !== null && !hasDevice(config, pendingDeviceId)) resetRecognizers();
     },
     suppressSnaps(durationMs) {
       candidateDetector.suppressSnaps(durationMs);
       snapRecognizer.discardTouchSnap();
     },
-    reset,
+    resetState,
     getSampleRateHz: () => candidateDetector.getSampleRateHz(),
   };
 }

@@ -7,7 +7,7 @@ export interface GravityEstimator {
   readonly gravity: Readonly<Vector>;
   addAcceleration(acceleration: Vector, intervalMs: number): void;
   addAngularVelocity(angularVelocity: Vector, intervalMs: number): void;
-  reset(acceleration: Vector): void;
+  resetState(acceleration: Vector): void;
 }
 
 /**
@@ -38,7 +38,7 @@ export function createGravityEstimator(): GravityEstimator {
       gravity.z += stepS * (middleX * y - middleY * x);
       timeConstantMs = TIME_CONSTANT_MS * (1 + x * x + y * y + z * z);
     },
-    reset({ x, y, z }) {
+    resetState({ x, y, z }) {
       Object.assign(gravity, { x, y, z });
       timeConstantMs = TIME_CONSTANT_MS;
     },

@@ -6,7 +6,7 @@ export interface HighPassFilter {
   /** Returns the output for value, which was sampled intervalMs after the previous one. */
   filterValue(value: number, intervalMs: number): number;
   /** Settles the filter on a constant input of value. */
-  reset(value: number): void;
+  resetState(value: number): void;
 }
 
 /**
@@ -29,7 +29,7 @@ export function createHighPassFilter(): HighPassFilter {
       lowPass = lowPassState + gain * bandPass;
       return highPass;
     },
-    reset(value) {
+    resetState(value) {
       highPass = 0;
       bandPass = 0;
       lowPass = value;

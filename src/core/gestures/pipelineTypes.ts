@@ -71,11 +71,11 @@ export interface PipelineListener {
 
 export interface GesturePipeline extends SensorSink {
   /** Keeps the engagement and a pending snap, unless their device or the axis sign changes. */
-  configure(config: PipelineConfig): void;
+  setConfig(config: PipelineConfig): void;
   /** Ignores snaps from shortly before the latest sample until durationMs after it. */
   suppressSnaps(durationMs: number): void;
   /** Discards the sample history, the engagement and a pending snap. */
-  reset(): void;
+  resetState(): void;
   /** Returns the accelerometer's delivered rate, or null before a second of samples. */
   getSampleRateHz(): number | null;
 }

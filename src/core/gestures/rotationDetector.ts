@@ -15,7 +15,7 @@ const MIN_FIRST_PEAK_RATIO = 0.3;
 export interface RotationDetector {
   /** rollRadPerS is positive clockwise, as the wearer sees it. */
   addRollVelocity(rollRadPerS: number, timeMs: number, intervalMs: number): void;
-  reset(): void;
+  resetState(): void;
 }
 
 function isOutAndBack(first: Stroke, second: Stroke): boolean {
@@ -61,9 +61,9 @@ export function createRotationDetector(onMovement: (movement: Movement) => void)
         if (!isPreviousPaired) onMovement(createSingleStrokeMovement('rotate', stroke));
       }
     },
-    reset() {
+    resetState() {
       previousStroke = null;
-      strokeDetector.reset();
+      strokeDetector.resetState();
     },
   };
 }

@@ -8,7 +8,7 @@ export interface SampleHistory<Entry> {
   listEntries(startMs: number, endMs: number): Entry[];
   /** Returns the latest entry at or before timeMs. */
   findEntry(timeMs: number): Entry | undefined;
-  clear(): void;
+  clearEntries(): void;
 }
 
 /** A ring buffer that allocates nothing once it is full. Timestamps must increase. */
@@ -56,7 +56,7 @@ export function createSampleHistory<Entry extends { timeMs: number }>(
       const index = findIndexAfter(timeMs) - 1;
       return index < getOldestIndex() ? undefined : entries[index % CAPACITY];
     },
-    clear() {
+    clearEntries() {
       appendedCount = 0;
     },
   };

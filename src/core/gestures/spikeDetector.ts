@@ -11,7 +11,7 @@ export interface Spike {
 
 export interface SpikeDetector {
   addSignal(snapSignal: number, timeMs: number): void;
-  reset(): void;
+  resetState(): void;
 }
 
 export function createSpikeDetector(onSpike: (spike: Spike) => void): SpikeDetector {
@@ -29,7 +29,7 @@ export function createSpikeDetector(onSpike: (spike: Spike) => void): SpikeDetec
         peakTimeMs = timeMs;
       }
     },
-    reset() {
+    resetState() {
       peak = 0;
     },
   };

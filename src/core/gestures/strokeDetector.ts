@@ -13,7 +13,7 @@ export interface StrokeDetector {
   addVelocity(velocityRadPerS: number, timeMs: number, intervalMs: number): void;
   /** Returns the stroke in progress, which is updated in place. */
   getCurrentStroke(): Readonly<Stroke> | null;
-  reset(): void;
+  resetState(): void;
 }
 
 /** Splits a signed angular velocity into the runs in which it stays beyond edgeRadPerS. */
@@ -45,7 +45,7 @@ export function createStrokeDetector(
       stroke.angleDeg += speedRadPerS * intervalMs * DEGREES_PER_MILLIRADIAN;
     },
     getCurrentStroke: () => stroke,
-    reset() {
+    resetState() {
       stroke = null;
     },
   };

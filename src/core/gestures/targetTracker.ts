@@ -23,8 +23,8 @@ export interface TargetTracker {
   /** Returns the target at timeMs. inertialPitchDeg applies without orientation samples. */
   getOnset(timeMs: number, inertialPitchDeg: number): GestureOnset;
   retainDevice(deviceId: string, timeMs: number): void;
-  configure(config: PipelineConfig): void;
-  reset(): void;
+  setConfig(config: PipelineConfig): void;
+  resetState(): void;
 }
 
 /** Tracks pointing and remembers it, because a gesture is recognized well after its onset. */
@@ -51,7 +51,7 @@ export function createTargetTracker(
       const hasClockRestarted = intervalMs < -MAX_SAMPLE_INTERVAL_MS;
       if (intervalMs < MIN_ORIENTATION_INTERVAL_MS && !hasClockRestarted) return;
       if (!isFiniteOrientation(sample)) return;
-      if (hasClockRestarted) history.clear();
+      if (hasClockRestarted) history.clearEntries();
       previousTimeMs = timeMs;
 
       const forearmVector = getForearmVector(sample, config.forearmAxisSign);
@@ -77,14 +77,14 @@ export function createTargetTracker(
       };
     },
     retainDevice: pointingTracker.retainDevice,
-    configure(nextConfig) {
+    setConfig(nextConfig) {
       config = nextConfig;
       pointingTracker.setDevices(config.devices);
     },
-    reset() {
+    resetState() {
       previousTimeMs = -Infinity;
-      history.clear();
-      pointingTracker.reset();
+      history.clearEntries();
+      pointingTracker.resetState();
     },
   };
 }

@@ -47,8 +47,8 @@ export function createActionRunner(
 
   function setStatus(status: ActionStatus | null, durationMs?: number): void {
     pendingHold = null;
-    statusTimer.cancel();
-    if (durationMs !== undefined) statusTimer.start(() => setStatus(null), durationMs);
+    statusTimer.cancelTimer();
+    if (durationMs !== undefined) statusTimer.startTimer(() => setStatus(null), durationMs);
     onStatusChange(status);
   }
 

@@ -41,7 +41,7 @@ interface LiveController {
   /** Makes the touch in progress act on nothing. */
   cancelTouch(): void;
   /** Returns to the initial state and cancels every timer. */
-  reset(): void;
+  resetState(): void;
 }
 
 /** Holds the state of the Live face. The watch drives it by sensors, and the demo by touch. */
@@ -68,7 +68,10 @@ export function createLiveController(
 
     if (lastDeviceId !== null) {
       updateState({ previousDeviceId: lastDeviceId });
-      previousDeviceTimer.start(() => updateState({ previousDeviceId: null }), PREVIOUS_DEVICE_MS);
+      previousDeviceTimer.startTimer(
+        () => updateState({ previousDeviceId: null }),
+        PREVIOUS_DEVICE_MS,
+      );
     }
     const isOtherDevice = engagedDeviceId !== null && engagedDeviceId !== actionStatus?.deviceId;
     if (isOtherDevice && actionStatus && actionStatus.type !== 'hold') actionRunner.clearStatus();
@@ -76,7 +79,7 @@ export function createLiveController(
 
   function showGesture(trigger: Trigger): void {
     updateState({ lastGesture: { trigger } });
-    gestureTimer.start(() => updateState({ lastGesture: null }), GESTURE_DISPLAY_MS);
+    gestureTimer.startTimer(() => updateState({ lastGesture: null }), GESTURE_DISPLAY_MS);
   }
 
   /** A screen reader presses without a touch, so the current state is the fallback. */
@@ -92,11 +95,11 @@ export function createLiveController(
 
   const touchHandlers: LiveTouchHandlers = {
     startTouch() {
-      touchTimer.cancel();
+      touchTimer.cancelTimer();
       touchDownState = state;
     },
     endTouch() {
-      touchTimer.start(() => (touchDownState = null), PRESS_EVENT_DELAY_MS);
+      touchTimer.startTimer(() => (touchDownState = null), PRESS_EVENT_DELAY_MS);
     },
     tapDisplayedDevice: () => tapDevice(getDisplayedDeviceId(getPressedState())),
     tapPreviousDevice: () => tapDevice(getPressedState().previousDeviceId),
@@ -118,8 +121,8 @@ export function createLiveController(
     cancelTouch() {
       touchDownState = INITIAL_LIVE_STATE;
     },
-    reset() {
-      [previousDeviceTimer, gestureTimer, touchTimer].forEach((timer) => timer.cancel());
+    resetState() {
+      [previousDeviceTimer, gestureTimer, touchTimer].forEach((timer) => timer.cancelTimer());
       touchDownState = null;
       actionRunner.clearStatus();
       updateState(INITIAL_LIVE_STATE);

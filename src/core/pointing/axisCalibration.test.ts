@@ -5,7 +5,7 @@ it.each([1, -1] as const)('measures axis sign %d on a hanging arm', (forearmAxis
   const onCalibrated = jest.fn();
   const arm = createSyntheticArm({ forearmAxisSign, direction: { headingDeg: 0, pitchDeg: -75 } });
 
-  arm.advance(3000, createAxisCalibration({ onCalibrated }));
+  arm.emitSamples(3000, createAxisCalibration({ onCalibrated }));
 
   expect(onCalibrated.mock.calls).toEqual([[forearmAxisSign]]);
 });
@@ -13,7 +13,7 @@ it.each([1, -1] as const)('measures axis sign %d on a hanging arm', (forearmAxis
 it('waits while the arm is level', () => {
   const onCalibrated = jest.fn();
 
-  createSyntheticArm().advance(3000, createAxisCalibration({ onCalibrated }));
+  createSyntheticArm().emitSamples(3000, createAxisCalibration({ onCalibrated }));
 
   expect(onCalibrated).not.toHaveBeenCalled();
 });

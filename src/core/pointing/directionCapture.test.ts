@@ -15,27 +15,27 @@ function createFixture(direction: Direction, headingOffsetDeg = 0) {
 it('captures the direction once, after a second of stillness', () => {
   const { arm, capture, captures } = createFixture({ headingDeg: 200, pitchDeg: 15 });
 
-  arm.advance(3000, capture);
+  arm.emitSamples(3000, capture);
 
   expect(captures).toEqual([{ headingDeg: expect.closeTo(200), pitchDeg: expect.closeTo(15) }]);
 });
 
 it('starts the second again when the arm moves', () => {
   const { arm, capture, captures } = createFixture({ headingDeg: 200, pitchDeg: 0 });
-  arm.advance(800, capture);
+  arm.emitSamples(800, capture);
 
   arm.aimAt({ headingDeg: 230, pitchDeg: 0 });
-  arm.advance(1000, capture);
+  arm.emitSamples(1000, capture);
 
   expect(captures).toEqual([]);
 });
 
 it('averages headings on both sides of north to north', () => {
   const { arm, capture, captures } = createFixture({ headingDeg: 359, pitchDeg: 0 });
-  arm.advance(500, capture);
+  arm.emitSamples(500, capture);
 
   arm.setDirection({ headingDeg: 1, pitchDeg: 0 });
-  arm.advance(600, capture);
+  arm.emitSamples(600, capture);
 
   expect(captures.map(({ headingDeg }) => roundBearingDeg(headingDeg))).toEqual([0]);
 });
@@ -43,7 +43,7 @@ it('averages headings on both sides of north to north', () => {
 it('subtracts the heading offset', () => {
   const { arm, capture, captures } = createFixture({ headingDeg: 10, pitchDeg: 0 }, 20);
 
-  arm.advance(1100, capture);
+  arm.emitSamples(1100, capture);
 
   expect(captures[0]?.headingDeg).toBeCloseTo(350);
 });

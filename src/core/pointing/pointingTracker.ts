@@ -27,7 +27,7 @@ export interface PointingTracker {
   /** Lets deviceId engage without the dwell for RETENTION_MS after timeMs. */
   retainDevice(deviceId: string, timeMs: number): void;
   getEngagement(): Engagement;
-  reset(): void;
+  resetState(): void;
 }
 
 export function createPointingTracker(
@@ -88,7 +88,7 @@ export function createPointingTracker(
       retentionEndMs = timeMs + RETENTION_MS;
     },
     getEngagement: () => engagement,
-    reset() {
+    resetState() {
       previousTimeMs = -Infinity;
       retentionEndMs = -Infinity;
       setEngagement(null, null);

@@ -4,7 +4,7 @@ import { createRecordingBuffer } from './recordingBuffer';
 it('keeps only the last maxDurationMs', () => {
   const buffer = createRecordingBuffer(1, 60);
 
-  createSyntheticArm({ sampleRateHz: 50 }).advance(1000, buffer);
+  createSyntheticArm({ sampleRateHz: 50 }).emitSamples(1000, buffer);
 
   const timesMs = buffer.getRecording().accelerations.map(({ timeMs }) => timeMs);
   expect(timesMs).toEqual([920, 940, 960, 980]);

@@ -12,7 +12,7 @@ function createFixture(kind: GestureKind, startIndex = 0, pitchDeg = 0) {
     { onSample },
   );
   const arm = createSyntheticArm({ direction: { headingDeg: 0, pitchDeg } });
-  arm.advance(1000, recorder);
+  arm.emitSamples(1000, recorder);
   return { arm, recorder, onSample };
 }
 
@@ -28,7 +28,7 @@ it.each([100, 300, 900])('measures a double snap with a gap of %d ms', (gapMs) =
   const { arm, recorder, onSample } = createFixture('double_snap');
 
   arm.performGesture('double_snap', { gapMs });
-  arm.advance(3000, recorder);
+  arm.emitSamples(3000, recorder);
 
   expect(onSample.mock.calls).toMatchObject([[{ gapMs }, 0]]);
 });
@@ -37,7 +37,7 @@ it('records a lone snap as a double snap without a gap', () => {
   const { arm, recorder, onSample } = createFixture('double_snap');
 
   arm.performGesture('snap');
-  arm.advance(2000, recorder);
+  arm.emitSamples(2000, recorder);
 
   expect(onSample.mock.calls).toMatchObject([[{ gapMs: null }, 0]]);
 });
@@ -45,10 +45,10 @@ it('records a lone snap as a double snap without a gap', () => {
 it('records the snap, not the smaller spike before it', () => {
   const { arm, recorder, onSample } = createFixture('snap');
   arm.performGesture('snap', { peakAcceleration: 5 });
-  arm.advance(250, recorder);
+  arm.emitSamples(250, recorder);
 
   arm.performGesture('snap', { peakAcceleration: 50 });
-  arm.advance(1000, recorder);
+  arm.emitSamples(1000, recorder);
 
   expect(onSample.mock.calls).toMatchObject([[{ peak: expect.closeTo(40, 0) }, 0]]);
 });
@@ -56,10 +56,10 @@ it('records the snap, not the smaller spike before it', () => {
 it('leaves an impact in full swing out of the peak of a non-snap', () => {
   const { arm, recorder, onSample } = createFixture('snap', 10);
   arm.performGesture('flick_down', { returnSpeedRatio: 0 });
-  arm.advance(240, recorder);
+  arm.emitSamples(240, recorder);
 
   arm.performGesture('snap', { peakAcceleration: 100 });
-  arm.advance(2000, recorder);
+  arm.emitSamples(2000, recorder);
 
   expect(onSample.mock.calls[0][0].peak).toBeLessThan(8);
 });
@@ -68,7 +68,7 @@ it('does not record raising the arm as a flick up', () => {
   const { arm, recorder, onSample } = createFixture('flick_up', 0, -85);
 
   arm.performGesture('flick_up', { angleDeg: 85, returnSpeedRatio: 0 });
-  arm.advance(2000, recorder);
+  arm.emitSamples(2000, recorder);
 
   expect(onSample).not.toHaveBeenCalled();
 });
@@ -77,7 +77,7 @@ it('does not record the return stroke of the opposite flick', () => {
   const { arm, recorder, onSample } = createFixture('flick_up');
 
   arm.performGesture('flick_down');
-  arm.advance(2000, recorder);
+  arm.emitSamples(2000, recorder);
 
   expect(onSample).not.toHaveBeenCalled();
 });
@@ -87,7 +87,7 @@ it('resumes at startIndex and stops after the last prompt', () => {
 
   arm.performGesture('rotate');
   arm.performGesture('rotate');
-  arm.advance(3000, recorder);
+  arm.emitSamples(3000, recorder);
 
   expect(onSample.mock.calls).toMatchObject([[{ type: 'movement' }, 7]]);
 });

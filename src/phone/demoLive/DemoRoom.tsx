@@ -41,7 +41,7 @@ export function DemoRoom({
   const { headingDeg, dragGesture, aimAtDevice } = useDemoAim(session, devices);
 
   useEffect(() => session.setDevices(devices), [session, devices]);
-  useEffect(() => session.reset, [session]);
+  useEffect(() => session.resetState, [session]);
 
   return (
     <>

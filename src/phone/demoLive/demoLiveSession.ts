@@ -20,7 +20,7 @@ export interface DemoLiveSession {
   aimAt(direction: Direction): void;
   performTrigger(trigger: Trigger): void;
   /** Cancels every timer and releases the engaged device. */
-  reset(): void;
+  resetState(): void;
 }
 
 /** Drives the watch's pointing tracker and Live state from the phone's touch controls. */
@@ -54,7 +54,7 @@ export function createDemoLiveSession({
     const { candidateDeviceId, engagedDeviceId } = tracker.getEngagement();
     if (isTickPending || candidateDeviceId === engagedDeviceId) return;
     isTickPending = true;
-    tickTimer.start(() => {
+    tickTimer.startTimer(() => {
       isTickPending = false;
       trackerTimeMs += TICK_INTERVAL_MS;
       trackDirection();
@@ -76,11 +76,11 @@ export function createDemoLiveSession({
       if (trigger === 'tap') controller.touchHandlers.tapDisplayedDevice();
       else controller.handleGesture({ kind: trigger, deviceId: store.getState().engagedDeviceId });
     },
-    reset() {
+    resetState() {
       isTickPending = false;
-      tickTimer.cancel();
-      tracker.reset();
-      controller.reset();
+      tickTimer.cancelTimer();
+      tracker.resetState();
+      controller.resetState();
     },
   };
 }

@@ -30,13 +30,13 @@ export function createSyncTransfer(
   let sendLoop: Promise<void> | null = null;
 
   function setStatus(status: TransferStatus): void {
-    ackTimer.cancel();
+    ackTimer.cancelTimer();
     statusStore.setState({ status });
   }
 
   function expectAck(): void {
     setStatus('running');
-    ackTimer.start(() => {
+    ackTimer.startTimer(() => {
       timeoutCount += 1;
       if (timeoutCount < MAX_SYNC_ATTEMPT_COUNT) void queueSend();
       else setStatus('failed');

@@ -8,7 +8,7 @@ describe.each([
   {
     appState: 'closed',
     closeApp: ({ stopHost }: Fixture) => stopHost(),
-    openApp: ({ host }: Fixture) => host.start(),
+    openApp: ({ host }: Fixture) => host.startHost(),
   },
   {
     appState: 'in the background',

@@ -29,7 +29,7 @@ interface CaptureHostState {
 export interface CaptureHost {
   store: StoreApi<CaptureHostState>;
   /** Answers the phone's capture requests until the returned function is called. */
-  start(): Unsubscribe;
+  startHost(): Unsubscribe;
   /** Closes the Capture screen, and cancels its session on the phone. */
   cancelSession(): void;
 }
@@ -47,19 +47,19 @@ export function createCaptureHost(runtime: WatchRuntime): CaptureHost {
   }
 
   function closeScreen(): void {
-    sessionTimer.cancel();
-    session?.stop();
+    sessionTimer.cancelTimer();
+    session?.stopSession();
     session = null;
     store.setState({ session: null, endReason: null });
   }
 
   function stopSession(reason: CaptureEndReason): void {
-    session?.stop();
+    session?.stopSession();
     // A finished measurement stays finished when only the phone's verdict is missing.
     const isFinished = store.getState().session?.phase === 'done' && reason !== 'try_again';
     const endReason = isFinished ? 'done' : reason;
     store.setState({ endReason });
-    sessionTimer.start(closeScreen, CLOSE_DELAYS_MS[endReason]);
+    sessionTimer.startTimer(closeScreen, CLOSE_DELAYS_MS[endReason]);
   }
 
   function markEnded(sessionId: string): void {
@@ -88,17 +88,17 @@ export function createCaptureHost(runtime: WatchRuntime): CaptureHost {
       session.handleRequest(message);
     } else {
       if (session && session.sessionId !== message.sessionId) markEnded(session.sessionId);
-      session?.stop();
+      session?.stopSession();
       session = startHostedSession(runtime, message, (state) =>
         store.setState({ session: state, endReason: null }),
       );
     }
-    sessionTimer.start(() => stopSession('disconnected'), REQUEST_TIMEOUT_MS);
+    sessionTimer.startTimer(() => stopSession('disconnected'), REQUEST_TIMEOUT_MS);
   }
 
   return {
     store,
-    start() {
+    startHost() {
       const subscriptions = [
         messenger.onMessage('capture_request', handleRequest),
         messenger.onMessage('capture_end', ({ sessionId, verdict }) => {

@@ -23,7 +23,7 @@ export interface HostedSession {
   /** Takes the acknowledgements from a repeated request of this session. */
   handleRequest(message: CaptureRequestMessage): void;
   sendRecording(): Promise<void>;
-  stop(): void;
+  stopSession(): void;
 }
 
 /** Runs the watch's end of one capture session, and reports its state to the phone. */
@@ -81,7 +81,7 @@ export function startHostedSession(
     const sampleRateHz = task.getSampleRateHz?.() ?? null;
     sequenceNumber += 1;
     lastReportTimeMs = services.clock.getTimeMs();
-    heartbeatTimer.start(sendReport, HEARTBEAT_INTERVAL_MS);
+    heartbeatTimer.startTimer(sendReport, HEARTBEAT_INTERVAL_MS);
     void messenger.sendMessage({
       type: 'capture_report',
       sessionId,
@@ -114,9 +114,9 @@ export function startHostedSession(
       const csv = task.getRecordingCsv?.();
       if (csv) await messenger.sendMessage({ type: 'capture_recording', sessionId, csv });
     },
-    stop() {
+    stopSession() {
       isStopped = true;
-      heartbeatTimer.cancel();
+      heartbeatTimer.cancelTimer();
       stopMeasurement();
     },
   };

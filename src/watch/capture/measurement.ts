@@ -68,7 +68,7 @@ export function startMeasurement(
 
   function releaseSensors(): void {
     sink = null;
-    countdownTimer.cancel();
+    countdownTimer.cancelTimer();
     cleanups.forEach((cleanUp) => cleanUp());
     cleanups = [];
   }
@@ -76,7 +76,7 @@ export function startMeasurement(
   function runCountdown(countdownSeconds: number, onFinished: () => void): void {
     if (countdownSeconds === 0) return onFinished();
     updateState({ phase: 'countdown', countdownSeconds, stillnessProgress: 0 });
-    countdownTimer.start(() => runCountdown(countdownSeconds - 1, onFinished), 1_000);
+    countdownTimer.startTimer(() => runCountdown(countdownSeconds - 1, onFinished), 1_000);
   }
 
   function startTask(forearmAxisSign: ForearmAxisSign, availability: SensorAvailability): void {

@@ -11,7 +11,7 @@ const SAMPLE_RATE_REPORT_DELAY_MS = 2_000;
 export interface LiveSensing {
   suppressSnaps(durationMs: number): void;
   /** Releases the sensors and the screen. A pending snap is discarded with the pipeline. */
-  stop(): void;
+  stopSensing(): void;
 }
 
 /** Feeds the sensors to a new gesture pipeline, whose configuration follows the synced home. */
@@ -25,7 +25,7 @@ export function startLiveSensing(
 
   function applyConfig(): void {
     const config = getPipelineConfig(runtime, availability);
-    pipeline.configure(config);
+    pipeline.setConfig(config);
     if (availability === 'all') return;
     const deviceId = config.fixedDeviceId;
     listener.onEngagementChange?.({ candidateDeviceId: deviceId, engagedDeviceId: deviceId });
@@ -47,7 +47,7 @@ export function startLiveSensing(
 
   return {
     suppressSnaps: pipeline.suppressSnaps,
-    stop() {
+    stopSensing() {
       cleanups.forEach((cleanUp) => cleanUp());
       runtime.setActive(false);
     },

@@ -30,7 +30,7 @@ interface LiveSessionState extends LiveState {
 export interface LiveSession extends LiveTouchHandlers {
   store: StoreApi<LiveSessionState>;
   /** Runs the session until the returned function is called. */
-  start(): Unsubscribe;
+  startSession(): Unsubscribe;
   /** The session senses only while Live is visible, which it is initially. */
   setVisible(isVisible: boolean): void;
   leaveIdle(): void;
@@ -80,14 +80,14 @@ export function createLiveSession(runtime: WatchRuntime): LiveSession {
 
   /** Engagement does not count as use: an arm crosses zones all day. */
   function restartIdleTimer(): void {
-    if (sensing) idleTimer.start(() => restartSensing({ isIdle: true }), IDLE_TIMEOUT_MS);
+    if (sensing) idleTimer.startTimer(() => restartSensing({ isIdle: true }), IDLE_TIMEOUT_MS);
   }
 
   function restartSensing({ isIdle } = { isIdle: false }): void {
-    sensing?.stop();
+    sensing?.stopSensing();
     sensing = null;
-    idleTimer.cancel();
-    controller.reset();
+    idleTimer.cancelTimer();
+    controller.resetState();
     store.setState({ isIdle });
 
     const { sensorAvailability } = store.getState();
@@ -139,7 +139,7 @@ export function createLiveSession(runtime: WatchRuntime): LiveSession {
   return {
     ...controller.touchHandlers,
     store,
-    start: startSession,
+    startSession: startSession,
     startTouch() {
       recordTouch();
       // An instant snap cannot be discarded, so the touch that caused it must not act again.

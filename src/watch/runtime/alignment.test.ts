@@ -47,7 +47,7 @@ it('keeps the offset over a restart', async () => {
   const watch = await createWatch(90);
   watch.runtime.saveAlignment(ROOM_ID, null, 110);
 
-  watch.restart();
+  watch.restartProcess();
 
   expect(watch.runtime.getHeadingOffsetDeg(ROOM_ID, null)).toBe(20);
 });

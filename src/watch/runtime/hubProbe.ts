@@ -26,7 +26,7 @@ export function createHubProbe(context: WatchContext, canProbe: () => boolean): 
   }
 
   async function probeHub(): Promise<void> {
-    intervalTimer.cancel();
+    intervalTimer.cancelTimer();
     // One probe at a time, so a revoked token causes one 401.
     isRestartQueued = isRunning;
     const hubToken = getUsableToken(context);
@@ -39,7 +39,7 @@ export function createHubProbe(context: WatchContext, canProbe: () => boolean): 
 
     lastResultTimeMs = clock.getTimeMs();
     setReachableBaseUrl(result.ok ? hubToken.baseUrl : null);
-    intervalTimer.start(() => void probeHub(), PROBE_INTERVAL_MS);
+    intervalTimer.startTimer(() => void probeHub(), PROBE_INTERVAL_MS);
   }
 
   return {

@@ -85,8 +85,8 @@ export function WatchScreens(): ReactElement {
 
   useBackKey(getBackAction());
   useEffect(() => liveSession.setVisible(isLiveVisible), [liveSession, isLiveVisible]);
-  useEffect(() => liveSession.start(), [liveSession]);
-  useEffect(() => captureHost.start(), [captureHost]);
+  useEffect(() => liveSession.startSession(), [liveSession]);
+  useEffect(() => captureHost.startHost(), [captureHost]);
 
   return (
     <View className="flex-1 items-center justify-center">
