@@ -45,6 +45,7 @@ export const devices = {
     securityCaption: 'Opening, unlocking and disarming always need it. This adds it to the rest.',
   },
   actions: {
+    edit: 'Edit actions',
     title: 'Actions',
     caption: '{{mappingCount}} of {{triggerCount}} gestures set',
   },

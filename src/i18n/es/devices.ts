@@ -47,6 +47,7 @@ export const devices: typeof english = {
     securityCaption: 'Abrir, desbloquear y desarmar siempre lo piden. Esto lo añade al resto.',
   },
   actions: {
+    edit: 'Editar acciones',
     title: 'Acciones',
     caption: '{{mappingCount}} de {{triggerCount}} gestos asignados',
   },

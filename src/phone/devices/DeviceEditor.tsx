@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EditorScreen } from '../../components/EditorScreen';
+import { IconButton } from '../../components/IconButton';
 import { NavigationRow } from '../../components/NavigationRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
@@ -67,6 +68,8 @@ export function DeviceEditor({
     saveDevice,
   );
 
+  const openActions = (): void => openScreen(`/devices/${device.id}/actions`);
+
   const identitySection = (
     <IdentitySection
       draft={draft}
@@ -90,12 +93,19 @@ export function DeviceEditor({
       }
       actions={
         !isNew && (
-          <DeleteButton
-            label={t('devices.delete.label')}
-            title={t('devices.delete.title', { name })}
-            message={t('devices.delete.message')}
-            onConfirm={() => deleteAndLeave((home) => deleteDevice(home, device.id))}
-          />
+          <>
+            <IconButton
+              icon="flash-outline"
+              label={t('devices.actions.edit')}
+              onPress={openActions}
+            />
+            <DeleteButton
+              label={t('devices.delete.label')}
+              title={t('devices.delete.title', { name })}
+              message={t('devices.delete.message')}
+              onConfirm={() => deleteAndLeave((home) => deleteDevice(home, device.id))}
+            />
+          </>
         )
       }
       footer={
@@ -119,7 +129,7 @@ export function DeviceEditor({
         icon={<TriggerIcon trigger="snap" tone="primary" />}
         title={t('devices.actions.title')}
         caption={t('devices.actions.caption', { mappingCount, triggerCount: TRIGGERS.length })}
-        onPress={() => openScreen(`/devices/${device.id}/actions`)}
+        onPress={openActions}
       />
       <SwitchRow
         icon="finger-print-outline"

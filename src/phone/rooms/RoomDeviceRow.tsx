@@ -35,7 +35,12 @@ export function RoomDeviceRow({
           tone="warning"
         />
       ) : (
-        <DeviceIcon entityId={device.entityId} deviceClass={device.deviceClass} size={18} />
+        <DeviceIcon
+          entityId={device.entityId}
+          domain={device.domain}
+          deviceClass={device.deviceClass}
+          size={18}
+        />
       )}
       <Icon name="chevron-forward" size={18} tone="subtle" />
     </Card>
