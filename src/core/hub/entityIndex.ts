@@ -62,7 +62,9 @@ export function createEntityIndex(entities: HubEntity[], areas: HubArea[]): Inde
 
 /** Returns the items that contain every word of query, ignoring case, accents and word order. */
 export function searchEntityIndex(index: IndexedEntity[], query: string): IndexedEntity[] {
-  const words = normalizeSearchText(query).match(/\S+/g);
-  if (!words) return index;
-  return index.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+  let matches = index;
+  for (const word of normalizeSearchText(query).match(/\S+/g) ?? []) {
+    matches = matches.filter(({ searchText }) => searchText.includes(word));
+  }
+  return matches;
 }
