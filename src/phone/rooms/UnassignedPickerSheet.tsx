@@ -5,11 +5,10 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
-import { DeviceIcon } from '../../components/DeviceIcon';
-import { RowContent } from '../../components/RowContent';
 import { Sheet } from '../../components/Sheet';
 import type { Device } from '../../core/model/device';
 import { SCREEN_GUTTER } from '../../theme/tokens';
+import { DeviceRowContent } from './DeviceRowContent';
 
 /** A FlashList needs a full-height sheet, which a shorter list would leave mostly empty. */
 const MAX_CONTENT_SIZED_ROW_COUNT = 10;
@@ -44,19 +43,7 @@ export function UnassignedPickerSheet({
         onChange={(isChecked) => setSelected(device.id, isChecked)}
         className="py-2"
       >
-        <RowContent
-          icon={
-            <DeviceIcon
-              entityId={device.entityId}
-              domain={device.domain}
-              deviceClass={device.deviceClass}
-              tone="primary"
-            />
-          }
-          title={device.name}
-          caption={device.entityId ?? undefined}
-          captionFont="mono"
-        />
+        <DeviceRowContent device={device} />
       </Checkbox>
     );
   }

@@ -5,9 +5,8 @@ import { Pressable } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DeviceIcon } from '../../components/DeviceIcon';
-import { RowContent } from '../../components/RowContent';
 import type { Device } from '../../core/model/device';
+import { DeviceRowContent } from './DeviceRowContent';
 
 interface UnassignedRowProps {
   device: Device;
@@ -24,19 +23,7 @@ export function UnassignedRow({ device, onAssign }: UnassignedRowProps): ReactEl
         onPress={() => router.navigate(`/devices/${device.id}`)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 pr-2 active:opacity-pressed"
       >
-        <RowContent
-          icon={
-            <DeviceIcon
-              entityId={device.entityId}
-              domain={device.domain}
-              deviceClass={device.deviceClass}
-              tone="primary"
-            />
-          }
-          title={device.name}
-          caption={device.entityId ?? t('devices.status.noEntity')}
-          captionFont={device.entityId === null ? 'regular' : 'mono'}
-        />
+        <DeviceRowContent device={device} />
       </Pressable>
       {onAssign && (
         <Button
